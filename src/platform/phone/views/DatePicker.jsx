@@ -1,0 +1,80 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useRef, useState } from 'react';
+import { Button, Platform, PlatformColor, StyleSheet, View } from 'react-native';
+
+// The pickers run in UTC, so neither the phone's time zone nor its history can shift a date.
+const TIME_ZONE = 'UTC';
+const parseDate = calendarDate => new Date(`${calendarDate}T00:00:00Z`);
+const formatDate = date => date.toISOString().slice(0, 10);
+
+function getPickerOptions({ minimum, maximum }) {
+  return {
+    mode: 'date',
+    timeZoneName: TIME_ZONE,
+    minimumDate: parseDate(minimum),
+    maximumDate: parseDate(maximum),
+  };
+}
+
+function DateSpinner({
+  value,
+  initialValue,
+  minimum,
+  maximum,
+  locale,
+  label,
+  confirmLabel,
+  onConfirm,
+}) {
+  const [selectedDate, setSelectedDate] = useState(value ?? initialValue);
+
+  return (
+    <View>
+      <DateTimePicker
+        {...getPickerOptions({ minimum, maximum })}
+        value={parseDate(selectedDate)}
+        display="spinner"
+        // Persian, Pashto and Saudi Arabic locales default to other calendars.
+        locale={`${locale}@calendar=gregorian`}
+        accessibilityLabel={label}
+        style={styles.spinner}
+        onValueChange={(event, date) => setSelectedDate(formatDate(date))}
+      />
+      <Button
+        title={confirmLabel}
+        color={PlatformColor('AccentColor')}
+        onPress={() => onConfirm(selectedDate)}
+      />
+    </View>
+  );
+}
+
+function DateDialog(props) {
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+
+  // Opens once per mount: opening again on a re-render would reset the selection.
+  useEffect(() => {
+    const { value, initialValue, minimum, maximum, confirmLabel } = latestProps.current;
+    DateTimePickerAndroid.open({
+      ...getPickerOptions({ minimum, maximum }),
+      value: parseDate(value ?? initialValue),
+      startOnYearSelection: true,
+      positiveButton: { label: confirmLabel },
+      onValueChange: (event, date) => latestProps.current.onConfirm(formatDate(date)),
+      onDismiss: () => latestProps.current.onDismiss(),
+      onError: () => latestProps.current.onDismiss(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+
+  return null;
+}
+
+export const DatePicker = Platform.select({ ios: DateSpinner, android: DateDialog });
+
+const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });
