@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#CC2941</color>
+</resources>
