@@ -19,12 +19,11 @@ import { Viewfinder } from './views/Viewfinder';
 /** @returns {import('../interfaces').Platform} */
 export function createPhonePlatform() {
   const { serverUrl, hasMapsKey } = NativeModules.RifqaBuildSettings.getConstants();
-  const storage = createAsyncStorage('rifqa');
 
   return {
     config: { serverUrl, linkPrefixes: ['rifqa://', `${serverUrl}/app`] },
     tokenStore: createTokenStore(),
-    storage,
+    storage: createAsyncStorage('rifqa'),
     network: createNetwork({ serverUrl }),
     device: createDevice(),
     permissions: createPermissions(),
