@@ -1,0 +1,7 @@
+export function Credentials({ email, password }) {
+  return (
+    <small>
+      <code>{email}</code> <code>{password}</code>
+    </small>
+  );
+}

@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+import { build, createServer, preview } from 'vite';
+
+const configFile = fileURLToPath(new URL('../../vite.config.mjs', import.meta.url));
+const HOST = '127.0.0.1';
+// Every path except `/preview/...` and `/`, which Vite redirects to `/preview/`.
+const API_PATHS = '^/(?!preview/|\\?|$)';
+
+function createServerOptions({ port, apiUrl }) {
+  return {
+    host: HOST,
+    port,
+    strictPort: true,
+    proxy: { [API_PATHS]: { target: apiUrl, ws: true } },
+  };
+}
+
+function createHandle(server) {
+  return { url: `http://${HOST}:${server.httpServer.address().port}`, close: () => server.close() };
+}
+
+/** Serves the preview from source, with hot reloading. Resolves to its origin `url` and `close`. */
+export async function startPreview({ port, apiUrl }) {
+  const server = await createServer({ configFile, server: createServerOptions({ port, apiUrl }) });
+  return createHandle(await server.listen());
+}
+
+/** Builds the preview into build/preview. */
+export async function buildPreview() {
+  await build({ configFile });
+}
+
+/** Serves the output of `buildPreview`. Resolves to its origin `url` and `close`. */
+export async function serveBuiltPreview({ port, apiUrl }) {
+  return createHandle(
+    await preview({ configFile, preview: createServerOptions({ port, apiUrl }) }),
+  );
+}
