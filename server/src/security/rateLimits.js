@@ -1,0 +1,58 @@
+import { addMilliseconds, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, Refusal } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+
+/** Sliding windows, kept in PostgreSQL so that they hold across server processes. */
+export const RATE_LIMITS = {
+  signInByIp: { maxHits: 100, windowMs: 15 * MINUTE_MS },
+  signInByEmailAndIp: { maxHits: 10, windowMs: 15 * MINUTE_MS },
+  signInByEmail: { maxHits: 100, windowMs: HOUR_MS },
+  passwordCheck: { maxHits: 10, windowMs: 15 * MINUTE_MS },
+  emailByIp: { maxHits: 100, windowMs: HOUR_MS },
+  emailByRecipientAndIp: { maxHits: 6, windowMs: HOUR_MS },
+  emailByRecipient: { maxHits: 30, windowMs: HOUR_MS },
+  codeByEmail: { maxHits: 30, windowMs: DAY_MS },
+  invitation: { maxHits: 10, windowMs: DAY_MS },
+  profileCreation: { maxHits: 8, windowMs: DAY_MS },
+  upload: { maxHits: 200, windowMs: HOUR_MS },
+  report: { maxHits: 20, windowMs: DAY_MS },
+  publicReport: { maxHits: 5, windowMs: HOUR_MS },
+  receipt: { maxHits: 60, windowMs: HOUR_MS },
+  export: { maxHits: 3, windowMs: DAY_MS },
+  position: { maxHits: LIMITS.positionChangesPerDay, windowMs: DAY_MS, code: 'position_limit' },
+  selfie: { maxHits: LIMITS.verificationsPerDay, windowMs: DAY_MS, code: 'verification_limit' },
+};
+
+/** Records one hit for `subject`, or throws a Refusal with the time of the next allowed one. */
+export async function consumeRateLimit({ db, clock, keyring }, name, subject) {
+  const { maxHits, windowMs, code = 'rate_limited' } = RATE_LIMITS[name];
+  const now = clock.now();
+  const keyHash = keyring.hash(`rate:${name}`, subject);
+  const recentHits = sql`array(
+    select hit_time from unnest(rate_limits.hit_times) hit_time
+    where hit_time > ${addMilliseconds(now, -windowMs)} order by hit_time)`;
+
+  const rowCount = await db.execute(sql`
+    insert into rate_limits values (${keyHash}, ${[now]}, ${addMilliseconds(now, windowMs)})
+    on conflict (key_hash) do update
+    set hit_times = ${recentHits} || excluded.hit_times, expires_at = excluded.expires_at
+    where cardinality(${recentHits}) < ${maxHits}`);
+  if (rowCount > 0) return;
+
+  const { hitTimes } = await db.queryRow(sql`
+    select ${recentHits} as hit_times from rate_limits where key_hash = ${keyHash}`);
+  throw new Refusal(code, { retryAt: addMilliseconds(hitTimes[0], windowMs) });
+}
+
+// The narrow limit is consumed first, so that one IP address cannot exhaust an email's allowance.
+
+export async function limitSignIn(services, email, ip) {
+  await consumeRateLimit(services, 'signInByEmailAndIp', `${email} ${ip}`);
+  await consumeRateLimit(services, 'signInByIp', ip);
+  await consumeRateLimit(services, 'signInByEmail', email);
+}
+
+export async function limitEmailRequest(services, email, ip) {
+  await consumeRateLimit(services, 'emailByRecipientAndIp', `${email} ${ip}`);
+  await consumeRateLimit(services, 'emailByIp', ip);
+  await consumeRateLimit(services, 'emailByRecipient', email);
+}

@@ -1,0 +1,55 @@
+import { number, object, string } from 'yup';
+
+const urlWithScheme = (...schemes) =>
+  string().test(
+    'url',
+    `must start with ${schemes.map(scheme => `${scheme}://`).join(' or ')}`,
+    value => value === undefined || schemes.some(scheme => value.startsWith(`${scheme}://`)),
+  );
+
+const environmentSchema = object({
+  DATABASE_URL: urlWithScheme('postgres', 'postgresql').required(),
+  SMTP_URL: urlWithScheme('smtp', 'smtps').required(),
+  MAIL_FROM: string().required().matches(/@/, 'must hold an email address'),
+  PUBLIC_URL: urlWithScheme('https', 'http')
+    .required()
+    .transform(value => value.replace(/\/+$/, '')),
+  SECRET_KEY: string().required().min(32, 'must have at least 32 characters'),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().integer().min(0).max(65535).default(3000),
+  TRUSTED_PROXIES: string().default('loopback'),
+  REQUESTS_PER_MINUTE: number().integer().min(1).default(3000),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  OPERATOR_NAME: string().default('Rifqa'),
+  OPERATOR_EMAIL: string().email(),
+  APP_STORE_URL: urlWithScheme('https'),
+  PLAY_STORE_URL: urlWithScheme('https'),
+  APP_ID: string().default('app.rifqa'),
+  APPLE_TEAM_ID: string(),
+  APPLE_ENVIRONMENTS: string().matches(
+    /^(Production|Sandbox)(,(Production|Sandbox))?$/,
+    'must be Production, Sandbox, or both with a comma between',
+  ),
+  ANDROID_CERTIFICATE_SHA256: string(),
+  GOOGLE_SERVICE_ACCOUNT_FILE: string(),
+});
+
+export class SettingsError extends Error {}
+
+/** Returns the settings in `environment` with camelCase keys, or throws one SettingsError. */
+export function parseSettings(environment) {
+  const entries = Object.keys(environmentSchema.fields).map(name => [
+    name,
+    environment[name]?.trim() || undefined,
+  ]);
+  let variables;
+  try {
+    variables = environmentSchema.validateSync(Object.fromEntries(entries), { abortEarly: false });
+  } catch (error) {
+    const problems = error.inner.map(({ path, message }) => `  ${path}: ${message}`);
+    throw new SettingsError(`Correct these in the environment or .env:\n${problems.join('\n')}`);
+  }
+  const settings = object().camelCase().cast(variables);
+  const [senderAddress] = settings.mailFrom.match(/[^\s<]*@[^\s>]*/);
+  return { ...settings, operatorEmail: settings.operatorEmail ?? senderAddress };
+}
