@@ -1,0 +1,23 @@
+import { Refusal } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+import { verifyPassword } from '../../security/passwords.js';
+import { limitSignIn } from '../../security/rateLimits.js';
+import { findVerifiedAccount } from './accounts.js';
+import { createSession } from './sessions.js';
+
+const MAX_PENDING_CANDIDATES = 3;
+
+export async function signIn(services, { email, password, device }, ip) {
+  await limitSignIn(services, email, ip);
+  const verifiedAccount = await findVerifiedAccount(services, email);
+  const pendingAccounts = await services.db.queryRows(sql`
+    select id, password_hash from accounts where email = ${email} and not email_verified
+    order by created_at desc limit ${MAX_PENDING_CANDIDATES}`);
+
+  for (const account of [verifiedAccount, ...pendingAccounts]) {
+    if (await verifyPassword(account?.passwordHash, password)) {
+      return createSession(services, account.id, device);
+    }
+  }
+  throw new Refusal('credentials_incorrect');
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
+import { buildValues } from '../../database/statements.js';
+import { processImage } from './images.js';
+import { processVoiceNote } from './voiceNotes.js';
+
+/** The row is written first, so that the sweep finds the bytes of an interrupted upload. */
+async function insertMedia({ db, clock, mediaStore }, { renditions, ...fields }) {
+  const key = randomUUID();
+  await db.execute(
+    sql`insert into media ${buildValues({ key, createdAt: clock.now(), ...fields })}`,
+  );
+  await mediaStore.putRenditions(key, renditions);
+  return key;
+}
+
+/** Validates and stores an upload, and returns its key. */
+export async function storeUpload(services, { ownerAccountId, purpose, bytes }) {
+  const content = await (purpose === 'voice'
+    ? processVoiceNote(bytes)
+    : processImage(bytes, purpose));
+  return insertMedia(services, { ownerAccountId, purpose, ...content });
+}
+
+/** Returns the key of an ownerless copy that outlives the original, or null if that is gone. */
+export async function copyAsEvidence(services, key) {
+  const media = await services.db.queryRow(sql`select content_type from media where key = ${key}`);
+  const bytes = media && (await services.mediaStore.getRendition(key, 'full'));
+  if (!bytes) return null;
+  return insertMedia(services, { ...media, purpose: 'evidence', renditions: { full: bytes } });
+}

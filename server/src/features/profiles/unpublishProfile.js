@@ -1,0 +1,19 @@
+import sql from 'sql-template-tag';
+import { buildParticipantCondition } from '../../access/chats.js';
+import { publishProfileRemoval } from '../../realtime/accountEvents.js';
+import { publishProfileChats } from '../chats/events.js';
+import { endChats } from '../chats/lifecycle.js';
+import { cancelInterests } from '../interests/states.js';
+import { resetVerification } from '../verification/attempts.js';
+import { endWaliLinks } from '../wali/links.js';
+
+/** Ends everything in progress for a profile that is being deleted or taken down. */
+export async function unpublishProfile(services, profileId) {
+  await cancelInterests(services, sql`${profileId} in (from_profile_id, to_profile_id)`);
+  await endChats(services, buildParticipantCondition([profileId]));
+  await endWaliLinks(services, sql`ward_profile_id = ${profileId}`, 'revoked');
+  await resetVerification(services, profileId);
+  await services.db.execute(sql`delete from profile_invitations where profile_id = ${profileId}`);
+  await publishProfileChats(services, [profileId]);
+  await publishProfileRemoval(services, [profileId]);
+}
