@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+import { assertIsMember, assertIsOpen, requireReadableChat } from '../../access/chats.js';
+import { publishEvents } from '../../realtime/eventChannel.js';
+import { getAudience } from './events.js';
+
+/** The `messages` row was written by someone else, after the read mark of `readerId`. */
+export const buildUnreadCondition = (readerId, chatId) => sql`(
+  messages.sender_profile_id <> ${readerId}
+  and messages.sent_at > coalesce(
+    (select read_at from chat_reads where chat_id = ${chatId} and reader_id = ${readerId}),
+    '-infinity'))`;
+
+/** A wali's read mark reaches only his own devices. */
+export async function markRead(services, reader, { chatId, readAt }) {
+  const chat = await requireReadableChat(services, reader, chatId);
+  const mark = await services.db.queryRow(sql`
+    insert into chat_reads
+    values (${reader.id}, ${chatId}, least(${readAt}::timestamptz, ${chat.lastSentAt}))
+    on conflict (chat_id, reader_id) do update
+    set read_at = greatest(chat_reads.read_at, excluded.read_at)
+    returning *`);
+  const accountIds = reader.isWali ? [reader.accountId] : getAudience(chat);
+  await publishEvents(services, [{ accountIds, event: 'chat.read', data: mark }]);
+}
+
+export async function signalTyping(services, reader, chatId) {
+  const chat = await requireReadableChat(services, reader, chatId);
+  assertIsMember(chat, reader);
+  assertIsOpen(chat);
+  const accountIds = [chat.womanAccountId, chat.manAccountId].filter(id => id !== reader.accountId);
+  const data = { chatId, profileId: reader.profileId };
+  await publishEvents(services, [{ accountIds, event: 'chat.typing', data }]);
+}

@@ -1,0 +1,40 @@
+import { addDays, LIMITS } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+import { publishEvents } from '../../realtime/eventChannel.js';
+
+/** Reads compare `expires_at` themselves, so nothing depends on when this runs. */
+export const expireInterests = ({ db, clock }, condition = sql`true`) =>
+  db.execute(sql`
+    update interests set state = 'expired', resolved_at = expires_at
+    where state = 'pending' and expires_at <= ${clock.now()} and ${condition}`);
+
+/** Selects the end of the wait after a decline or withdrawal. It binds the sender's account. */
+export const selectWaitEnd = (sender, toProfileId, now) => sql`
+  select max(resolved_at) + make_interval(hours => ${LIMITS.interestWaitDays * 24}) as wait_ends_at
+  from interests
+  where to_profile_id = ${toProfileId}
+    and (from_account_id = ${sender.ownerAccountId} or from_profile_id = ${sender.id})
+    and state in ('declined', 'withdrawn') and resolved_at > ${addDays(now, -LIMITS.interestWaitDays)}`;
+
+/** Moves the pending interests that match `condition` to `state`, and tells both sides. */
+export async function closeInterests(services, condition, state) {
+  await expireInterests(services, condition);
+  const interests = await services.db.queryRows(sql`
+    update interests set state = ${state}, resolved_at = ${services.clock.now()}
+    where state = 'pending' and ${condition}
+    returning *, array(select owner_account_id from profiles
+      where id in (from_profile_id, to_profile_id)) as account_ids`);
+  await publishEvents(
+    services,
+    interests.map(({ id, accountIds }) => ({
+      accountIds,
+      event: 'interest.updated',
+      data: { interestId: id },
+    })),
+  );
+  return interests;
+}
+
+/** Expiring them, unlike a decline, starts no wait and does not reveal a block. */
+export const cancelInterests = (services, condition) =>
+  closeInterests(services, condition, 'expired');
