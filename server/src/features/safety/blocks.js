@@ -1,0 +1,95 @@
+import { Refusal } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+import { lockAccounts } from '../../access/accounts.js';
+import { buildParticipantCondition, createReader, findChats } from '../../access/chats.js';
+import { withTransaction } from '../../database/database.js';
+import { queryPage } from '../../database/pagination.js';
+import { buildValues } from '../../database/statements.js';
+import { publishProfileRemoval } from '../../realtime/accountEvents.js';
+import { publishChatUpdates } from '../chats/events.js';
+import { endChats } from '../chats/lifecycle.js';
+import { cancelInterests } from '../interests/states.js';
+
+async function listProfileIds({ db }, accountId) {
+  const profiles = await db.queryRows(
+    sql`select id from profiles where owner_account_id = ${accountId}`,
+  );
+  return profiles.map(profile => profile.id);
+}
+
+const buildSharedChatCondition = (firstIds, secondIds) =>
+  sql`${buildParticipantCondition(firstIds)} and ${buildParticipantCondition(secondIds)}`;
+
+async function publishSharedChats(services, firstIds, secondIds) {
+  const chats = await findChats(services, buildSharedChatCondition(firstIds, secondIds));
+  await publishChatUpdates(services, chats);
+}
+
+/** Separates every profile of the viewer's account from every profile of the member's. */
+export const blockMember = withTransaction(async (services, viewer, member) => {
+  if (member.status === 'deleted') return;
+  await lockAccounts(services, [viewer.ownerAccountId, member.ownerAccountId]);
+  const record = {
+    blockerAccountId: viewer.ownerAccountId,
+    blockedAccountId: member.ownerAccountId,
+    blockerProfileId: viewer.id,
+    blockedProfileId: member.id,
+    createdAt: services.clock.now(),
+  };
+  await services.db.execute(sql`insert into blocks ${buildValues(record)} on conflict do nothing`);
+
+  const ownIds = await listProfileIds(services, viewer.ownerAccountId);
+  const blockedIds = await listProfileIds(services, member.ownerAccountId);
+  const allIds = [...ownIds, ...blockedIds];
+  await cancelInterests(
+    services,
+    sql`from_profile_id = any(${allIds}) and to_profile_id = any(${allIds})`,
+  );
+  for (const ownId of ownIds) {
+    const reader = createReader(viewer.ownerAccountId, ownId);
+    await endChats(services, buildSharedChatCondition([ownId], blockedIds), { reader });
+  }
+  await publishSharedChats(services, ownIds, blockedIds);
+  await publishProfileRemoval(services, blockedIds, [viewer.ownerAccountId]);
+  await publishProfileRemoval(services, ownIds, [member.ownerAccountId]);
+});
+
+/** Restores visibility alone: ended chats and cancelled interests stay so. */
+export const removeBlock = withTransaction(async (services, accountId, blockId) => {
+  const block = await services.db.queryRow(sql`
+    delete from blocks where id = ${blockId} and blocker_account_id = ${accountId}
+    returning blocked_account_id`);
+  if (!block) throw new Refusal('not_found');
+  const ownIds = await listProfileIds(services, accountId);
+  await publishSharedChats(
+    services,
+    ownIds,
+    await listProfileIds(services, block.blockedAccountId),
+  );
+});
+
+export const listBlocks = (services, accountId, cursor) =>
+  queryPage(services, {
+    listId: `blocks ${accountId}`,
+    cursor,
+    query: sql`
+      select blocks.id as list_key, blocks.created_at as listed_at,
+        case when not is_taken_down then first_name end as first_name
+      from blocks join profiles on profiles.id = blocked_profile_id
+      where blocker_account_id = ${accountId}`,
+    presentRow: row => ({ id: row.listKey, createdAt: row.listedAt, firstName: row.firstName }),
+  });
+
+/** Extends the blocks by and of a profile to the account that receives it in a handover. */
+export const copyProfileBlocks = ({ db }, profileId, accountId) =>
+  db.execute(sql`
+    insert into blocks
+      (blocker_account_id, blocked_account_id, blocker_profile_id, blocked_profile_id, created_at)
+    select
+      case when blocker_profile_id = ${profileId} then ${accountId} else blocker_account_id end,
+      case when blocked_profile_id = ${profileId} then ${accountId} else blocked_account_id end,
+      blocker_profile_id, blocked_profile_id, created_at
+    from blocks, (select owner_account_id from profiles where id = ${profileId}) profile
+    where (blocker_account_id = owner_account_id and blocker_profile_id = ${profileId})
+      or (blocked_account_id = owner_account_id and blocked_profile_id = ${profileId})
+    on conflict do nothing`);
