@@ -1,0 +1,13 @@
+import { Refusal } from '@rifqa/rules';
+
+const CODES_BY_STATUS = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' };
+
+/** Converts any error into the Refusal that is sent, and logs the unexpected ones. */
+export function toRefusal(error, logger) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(CODES_BY_STATUS[error.statusCode] ?? 'invalid');
+  }
+  logger.error({ err: error }, 'Unexpected error');
+  return new Refusal('server_error');
+}

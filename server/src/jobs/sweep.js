@@ -1,0 +1,35 @@
+import { addDays, LIMITS } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+import { expireInterests } from '../features/interests/states.js';
+import { deleteMedia } from '../features/media/attachments.js';
+
+const PENDING_SIGN_UP_DAYS = 7;
+const UNATTACHED_UPLOAD_DAYS = 2;
+
+export async function sweepExpiredData(services) {
+  const { db, clock } = services;
+  const now = clock.now();
+
+  await db.execute(sql`delete from sessions where expires_at <= ${now}`);
+  await db.execute(sql`delete from email_tokens where expires_at <= ${now}`);
+  await db.execute(sql`delete from profile_invitations where expires_at <= ${now}`);
+  await db.execute(sql`delete from rate_limits where expires_at <= ${now}`);
+  await db.execute(sql`
+    update wali_links set token_hash = null where token_hash is not null and expires_at <= ${now}`);
+  await db.execute(sql`
+    delete from accounts
+    where not email_verified and created_at <= ${addDays(now, -PENDING_SIGN_UP_DAYS)}
+      and not exists (select from email_tokens where account_id = accounts.id)`);
+  await expireInterests(services);
+  await deleteMedia(
+    services,
+    sql`profile_id is null and report_id is null
+      and created_at <= ${addDays(now, -UNATTACHED_UPLOAD_DAYS)}`,
+  );
+
+  const isPastRetention = sql`closed_at <= ${addDays(now, -LIMITS.evidenceRetentionDays)}`;
+  await deleteMedia(services, sql`report_id in (select id from reports where ${isPastRetention})`);
+  await db.execute(sql`
+    update reports set evidence = null, details = '', contact_email = null
+    where ${isPastRetention} and evidence is not null`);
+}
