@@ -12,7 +12,7 @@ export const normalizeText = text => text.replace(UNSAFE_CHARACTERS, '').trim();
 
 export const normalizeLine = text => normalizeText(text).replace(/\s+/g, ' ');
 
-export const isBlank = text => text.replace(INVISIBLE_CHARACTERS, '').trim() === '';
+export const isBlank = text => normalizeText(text).replace(INVISIBLE_CHARACTERS, '').trim() === '';
 
 /** Counts the Unicode code points of the trimmed text. */
 export const countCharacters = text => Array.from(normalizeText(text)).length;

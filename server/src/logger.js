@@ -1,13 +1,18 @@
 import pg from 'pg';
 import pino from 'pino';
 
-/** PostgreSQL quotes offending values in its messages, so only their codes are logged. */
+/** PostgreSQL quotes offending values in its messages, and an SMTP server quotes addresses. */
+function getSafeMessage(error) {
+  if (error instanceof pg.DatabaseError) return error.constraint ?? error.routine;
+  if (error.responseCode) return `SMTP reply ${error.responseCode} to ${error.command}`;
+  return error.message;
+}
+
 function serializeError(error) {
   return {
     type: error.constructor.name,
     code: error.code,
-    message:
-      error instanceof pg.DatabaseError ? (error.constraint ?? error.routine) : error.message,
+    message: getSafeMessage(error),
     stack: error.stack?.split('\n').filter(line => line.startsWith('    at ')),
   };
 }

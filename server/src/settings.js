@@ -7,21 +7,31 @@ const urlWithScheme = (...schemes) =>
     value => value === undefined || schemes.some(scheme => value.startsWith(`${scheme}://`)),
   );
 
+// Each message is explicit because the shared rules replace yup's defaults with error codes.
+const REQUIRED = 'is required';
+
+function integerInRange(min, max) {
+  const message = `must be an integer from ${min} to ${max}`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message);
+}
+
 const environmentSchema = object({
-  DATABASE_URL: urlWithScheme('postgres', 'postgresql').required(),
-  SMTP_URL: urlWithScheme('smtp', 'smtps').required(),
-  MAIL_FROM: string().required().matches(/@/, 'must hold an email address'),
+  DATABASE_URL: urlWithScheme('postgres', 'postgresql').required(REQUIRED),
+  SMTP_URL: urlWithScheme('smtp', 'smtps').required(REQUIRED),
+  MAIL_FROM: string().required(REQUIRED).matches(/@/, 'must hold an email address'),
   PUBLIC_URL: urlWithScheme('https', 'http')
-    .required()
+    .required(REQUIRED)
     .transform(value => value.replace(/\/+$/, '')),
-  SECRET_KEY: string().required().min(32, 'must have at least 32 characters'),
+  SECRET_KEY: string().required(REQUIRED).min(32, 'must have at least 32 characters'),
   HOST: string().default('127.0.0.1'),
-  PORT: number().integer().min(0).max(65535).default(3000),
+  PORT: integerInRange(0, 65535).default(3000),
   TRUSTED_PROXIES: string().default('loopback'),
-  REQUESTS_PER_MINUTE: number().integer().min(1).default(3000),
-  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  REQUESTS_PER_MINUTE: integerInRange(1, Number.MAX_SAFE_INTEGER).default(3000),
+  LOG_LEVEL: string()
+    .oneOf(['debug', 'info', 'warn', 'error', 'silent'], 'must be one of ${values}')
+    .default('info'),
   OPERATOR_NAME: string().default('Rifqa'),
-  OPERATOR_EMAIL: string().email(),
+  OPERATOR_EMAIL: string().email('must be an email address'),
   APP_STORE_URL: urlWithScheme('https'),
   PLAY_STORE_URL: urlWithScheme('https'),
   APP_ID: string().default('app.rifqa'),

@@ -20,3 +20,11 @@ export async function requireAccount({ db, clock }, token, options = {}) {
 /** Serializes the transactions that involve these accounts. Lock accounts before any other row. */
 export const lockAccounts = ({ db }, accountIds) =>
   db.execute(sql`select from accounts where id = any(${accountIds}) order by id for no key update`);
+
+/** Locks an account and returns it as it is now. It can have been deleted since the request began. */
+export async function lockAccount({ db }, accountId) {
+  const account = await db.queryRow(sql`
+    select * from accounts where id = ${accountId} for no key update`);
+  if (!account) throw new Refusal('unauthorized');
+  return account;
+}

@@ -66,13 +66,18 @@ async function requireMember({ db }, memberId, condition) {
 export const requireVisibleMember = (services, viewer, memberId) =>
   requireMember(services, memberId, buildVisibleCondition(viewer));
 
-/** Anyone who was ever in contact can be reported or blocked, even after hiding from the viewer. */
+/** Anyone who was in contact, or whom the viewer blocked, can be reported though no longer visible. */
 export const requireKnownMember = (services, viewer, memberId) =>
   requireMember(
     services,
     memberId,
-    sql`${buildVisibleCondition(viewer)} or exists (${selectSharedInterests(viewer)})`,
+    sql`${buildVisibleCondition(viewer)} or exists (${selectSharedInterests(viewer)})
+      or exists (select from blocks
+        where blocker_account_id = ${viewer.ownerAccountId} and blocked_profile_id = member.id)`,
   );
+
+/** A deleted profile still leads to its last owner, so deleting it avoids no block or report. */
+export const getResponsibleAccountId = profile => profile.ownerAccountId ?? profile.formerAccountId;
 
 /** Locks both accounts, then returns both profiles as they are under the lock. */
 export async function lockProfilePair(services, profile, memberId) {

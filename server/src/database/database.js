@@ -1,7 +1,9 @@
 import pg from 'pg';
+import { DEADLOCK_DETECTED } from './errorCodes.js';
 
 const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 // A birth date is a calendar date: parsing it into a Date would apply the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -37,7 +39,7 @@ export function createDatabase(databaseUrl, logger) {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  async function transact(callback) {
+  async function attemptTransaction(callback) {
     const client = await pool.connect();
     const transaction = { ...createQueries(client), transact: nested => nested(transaction) };
     try {
@@ -50,6 +52,20 @@ export function createDatabase(databaseUrl, logger) {
       throw error;
     } finally {
       client.release();
+    }
+  }
+
+  /** A deadlock's victim runs again, so `callback` must be safe to repeat after a rollback. */
+  async function transact(callback) {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      try {
+        return await attemptTransaction(callback);
+      } catch (error) {
+        if (error.code !== DEADLOCK_DETECTED || attemptCount === MAX_TRANSACTION_ATTEMPTS) {
+          throw error;
+        }
+        logger.warn({ err: error }, 'Retrying a deadlocked transaction');
+      }
     }
   }
 

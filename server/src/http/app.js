@@ -11,6 +11,11 @@ import { API_ROUTES, PAGE_ROUTES } from './routes.js';
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
+function sendRefusal(error, request, reply) {
+  const refusal = toRefusal(error, request.log);
+  return reply.code(ERROR_STATUSES[refusal.code]).send({ error: refusal.toJSON() });
+}
+
 export async function buildApp({ services, socketHub, plugins }) {
   const { settings, logger, clock } = services;
   const app = Fastify({
@@ -19,6 +24,7 @@ export async function buildApp({ services, socketHub, plugins }) {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: 500 },
+    frameworkErrors: sendRefusal,
   });
 
   app.setValidatorCompiler(({ schema }) => input => {
@@ -28,10 +34,7 @@ export async function buildApp({ services, socketHub, plugins }) {
       return { error };
     }
   });
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = toRefusal(error, request.log);
-    return reply.code(ERROR_STATUSES[refusal.code]).send({ error: refusal.toJSON() });
-  });
+  app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });

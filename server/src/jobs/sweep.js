@@ -20,6 +20,10 @@ export async function sweepExpiredData(services) {
     delete from accounts
     where not email_verified and created_at <= ${addDays(now, -PENDING_SIGN_UP_DAYS)}
       and not exists (select from email_tokens where account_id = accounts.id)`);
+  // The queue keeps a job that has used all its attempts, and an email job holds an address.
+  await db.execute(sql`
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs
+      where task_identifier = 'deliverEmail' and attempts >= max_attempts))`);
   await expireInterests(services);
   await deleteMedia(
     services,

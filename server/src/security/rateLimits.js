@@ -22,25 +22,41 @@ export const RATE_LIMITS = {
   selfie: { maxHits: LIMITS.verificationsPerDay, windowMs: DAY_MS, code: 'verification_limit' },
 };
 
-/** Records one hit for `subject`, or throws a Refusal with the time of the next allowed one. */
-export async function consumeRateLimit({ db, clock, keyring }, name, subject) {
-  const { maxHits, windowMs, code = 'rate_limited' } = RATE_LIMITS[name];
-  const now = clock.now();
-  const keyHash = keyring.hash(`rate:${name}`, subject);
-  const recentHits = sql`array(
-    select hit_time from unnest(rate_limits.hit_times) hit_time
-    where hit_time > ${addMilliseconds(now, -windowMs)} order by hit_time)`;
+const hashSubject = (keyring, name, subject) => keyring.hash(`rate:${name}`, subject);
 
-  const rowCount = await db.execute(sql`
+const selectRecentHits = (now, windowMs) => sql`array(
+  select hit_time from unnest(rate_limits.hit_times) hit_time
+  where hit_time > ${addMilliseconds(now, -windowMs)} order by hit_time)`;
+
+/** Throws a Refusal with the time of the next allowed hit if `subject` has none left. */
+export async function assertBelowRateLimit(
+  { db, clock, keyring },
+  name,
+  subject,
+  now = clock.now(),
+) {
+  const { maxHits, windowMs, code = 'rate_limited' } = RATE_LIMITS[name];
+  const row = await db.queryRow(sql`
+    select ${selectRecentHits(now, windowMs)} as hit_times from rate_limits
+    where key_hash = ${hashSubject(keyring, name, subject)}`);
+  if (row && row.hitTimes.length >= maxHits) {
+    throw new Refusal(code, { retryAt: addMilliseconds(row.hitTimes[0], windowMs) });
+  }
+}
+
+/** Records one hit for `subject`, or throws as `assertBelowRateLimit` does. */
+export async function consumeRateLimit(services, name, subject) {
+  const { maxHits, windowMs } = RATE_LIMITS[name];
+  const now = services.clock.now();
+  const keyHash = hashSubject(services.keyring, name, subject);
+  const recentHits = selectRecentHits(now, windowMs);
+
+  const rowCount = await services.db.execute(sql`
     insert into rate_limits values (${keyHash}, ${[now]}, ${addMilliseconds(now, windowMs)})
     on conflict (key_hash) do update
     set hit_times = ${recentHits} || excluded.hit_times, expires_at = excluded.expires_at
     where cardinality(${recentHits}) < ${maxHits}`);
-  if (rowCount > 0) return;
-
-  const { hitTimes } = await db.queryRow(sql`
-    select ${recentHits} as hit_times from rate_limits where key_hash = ${keyHash}`);
-  throw new Refusal(code, { retryAt: addMilliseconds(hitTimes[0], windowMs) });
+  if (rowCount === 0) await assertBelowRateLimit(services, name, subject, now);
 }
 
 // The narrow limit is consumed first, so that one IP address cannot exhaust an email's allowance.

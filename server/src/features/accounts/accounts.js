@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { buildValues } from '../../database/statements.js';
 import { hashPassword } from '../../security/passwords.js';
 
+/** Returns undefined instead of a second verified account with the same address. */
 export async function insertAccount({ db, clock }, { password, ...fields }) {
   const record = {
     role: 'member',
@@ -13,7 +14,8 @@ export async function insertAccount({ db, clock }, { password, ...fields }) {
     consentedAt: clock.now(),
     createdAt: clock.now(),
   };
-  return db.queryRow(sql`insert into accounts ${buildValues(record)} returning *`);
+  return db.queryRow(sql`
+    insert into accounts ${buildValues(record)} on conflict do nothing returning *`);
 }
 
 export const findAccount = ({ db }, accountId) =>

@@ -24,5 +24,13 @@ export async function authenticateInvitee(services, { email, language, role }, f
   }
   const { password } = parseInput(newAccountSchema, form);
   await assertEmailNotBarred(services, email);
-  return insertAccount(services, { email, password, language, role, emailVerified: true });
+  const newAccount = await insertAccount(services, {
+    email,
+    password,
+    language,
+    role,
+    emailVerified: true,
+  });
+  // A concurrent request can create the account first, in which case this one signs in to it.
+  return newAccount ?? authenticateInvitee(services, { email, language, role }, form);
 }

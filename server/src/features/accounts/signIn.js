@@ -1,11 +1,20 @@
 import { Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
+import { lockAccount } from '../../access/accounts.js';
+import { withTransaction } from '../../database/database.js';
 import { verifyPassword } from '../../security/passwords.js';
 import { limitSignIn } from '../../security/rateLimits.js';
 import { findVerifiedAccount } from './accounts.js';
 import { createSession } from './sessions.js';
 
 const MAX_PENDING_CANDIDATES = 3;
+
+/** A password that was replaced while it was being checked must not leave a session behind. */
+const openSession = withTransaction(async (services, account, device) => {
+  const { passwordHash } = await lockAccount(services, account.id);
+  if (passwordHash !== account.passwordHash) throw new Refusal('credentials_incorrect');
+  return createSession(services, account.id, device);
+});
 
 export async function signIn(services, { email, password, device }, ip) {
   await limitSignIn(services, email, ip);
@@ -16,7 +25,7 @@ export async function signIn(services, { email, password, device }, ip) {
 
   for (const account of [verifiedAccount, ...pendingAccounts]) {
     if (await verifyPassword(account?.passwordHash, password)) {
-      return createSession(services, account.id, device);
+      return openSession(services, account, device);
     }
   }
   throw new Refusal('credentials_incorrect');

@@ -1,16 +1,12 @@
 import { addMilliseconds, LIMITS, Refusal, SECOND_MS } from '@rifqa/rules';
 import sql from 'sql-template-tag';
-import { lockAccounts } from '../../access/accounts.js';
+import { lockAccount } from '../../access/accounts.js';
 import { runInTransaction, withTransaction } from '../../database/database.js';
+import { UNIQUE_VIOLATION } from '../../database/errorCodes.js';
 import { queueEmail } from '../../mail/emails.js';
 import { consumeRateLimit, limitEmailRequest } from '../../security/rateLimits.js';
 import { generateCode } from '../../security/tokens.js';
-import {
-  assertEmailNotBarred,
-  findAccount,
-  findVerifiedAccount,
-  insertAccount,
-} from './accounts.js';
+import { assertEmailNotBarred, findVerifiedAccount, insertAccount } from './accounts.js';
 import { issueEmailToken } from './emailTokens.js';
 import { createSession } from './sessions.js';
 
@@ -48,8 +44,7 @@ export async function getResendWaitSeconds({ db, clock }, accountId) {
 
 /** Sends the verification email again. A corrected `email` is exempt from the cooldown. */
 export const resendVerification = withTransaction(async (services, { accountId, email, ip }) => {
-  await lockAccounts(services, [accountId]);
-  const account = await findAccount(services, accountId);
+  const account = await lockAccount(services, accountId);
   if (account.emailVerified) return;
 
   const waitSeconds = await getResendWaitSeconds(services, accountId);
@@ -62,13 +57,14 @@ export const resendVerification = withTransaction(async (services, { accountId, 
   await sendVerificationEmail(services, { ...account, email });
 });
 
-/** Matching on the address as well refuses a sign-up whose address was changed meanwhile. */
+/** Refuses a sign-up whose address was changed meanwhile, or was verified by another one first. */
 export async function markEmailVerified(services, { id, email }) {
   await assertEmailNotBarred(services, email);
-  const rowCount = await services.db.execute(sql`
-    update accounts set email_verified = true
-    where id = ${id} and email = ${email}
-      and not exists (select from accounts where email = ${email} and email_verified and id <> ${id})`);
+  const rowCount = await services.db
+    .execute(sql`update accounts set email_verified = true where id = ${id} and email = ${email}`)
+    .catch(error => {
+      throw error.code === UNIQUE_VIOLATION ? new Refusal('link_invalid') : error;
+    });
   if (rowCount === 0) throw new Refusal('link_invalid');
 }
 

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
-import { lockAccounts } from '../../access/accounts.js';
 import { withTransaction } from '../../database/database.js';
-import { barEmail, findAccount } from '../accounts/accounts.js';
+import { barEmail } from '../accounts/accounts.js';
 import { revokeSessions } from '../accounts/sessions.js';
 import { deleteMedia } from '../media/attachments.js';
 import { endWaliLinks } from '../wali/links.js';
@@ -16,8 +15,8 @@ async function eraseAddress(services, { email, suspensionReason }) {
 
 export const deleteAccount = withTransaction(async (services, accountId) => {
   const { db } = services;
-  await lockAccounts(services, [accountId]);
-  const account = await findAccount(services, accountId);
+  // Unlike `lockAccounts`, `for update` also blocks new rows that reference the account.
+  const account = await db.queryRow(sql`select * from accounts where id = ${accountId} for update`);
   if (!account) return;
 
   await revokeSessions(services, accountId);

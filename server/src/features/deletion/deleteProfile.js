@@ -1,5 +1,6 @@
 import { profileDetailsSchema } from '@rifqa/rules';
 import sql from 'sql-template-tag';
+import { buildParticipantCondition, lockChats } from '../../access/chats.js';
 import { lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { buildAssignments } from '../../database/statements.js';
@@ -20,7 +21,9 @@ const ERASED_FIELDS = [
 
 /** Texts stay with the other member. A chat that both have left is deleted. */
 async function eraseChatData({ db }, profileId) {
-  const isParticipant = sql`${profileId} in (woman_profile_id, man_profile_id)`;
+  const isParticipant = buildParticipantCondition([profileId]);
+  // When both members leave at once, the lock lets the second one see that the first has left.
+  await lockChats({ db }, isParticipant);
   await db.execute(sql`delete from chat_reads where reader_id = ${profileId}`);
   await db.execute(sql`
     update messages set media_key = null, preview_uri = null, waveform = null, duration_sec = null

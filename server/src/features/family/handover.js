@@ -27,6 +27,7 @@ export const acceptHandover = withTransaction(async (services, token, recipientI
     where token_hash = ${invitation.tokenHash}`);
   await notifyCreator(services, invitation, 'handoverAccepted');
   await publishAccountUpdate(services, invitation.ownerAccountId);
+  await publishAccountUpdate(services, recipientId);
 });
 
 export const findAwaitedHandovers = ({ db, clock }, accountId) =>

@@ -3,8 +3,9 @@ import sql from 'sql-template-tag';
 import { lockAccounts } from '../../access/accounts.js';
 import { lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
-import { buildAssignments, buildValues } from '../../database/statements.js';
+import { buildValues } from '../../database/statements.js';
 import { queueEmail } from '../../mail/emails.js';
+import { publishAccountUpdate } from '../../realtime/accountEvents.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
 import { generateToken, hashToken } from '../../security/tokens.js';
 import { findAccount } from '../accounts/accounts.js';
@@ -28,15 +29,15 @@ export const inviteSubject = withTransaction(
 
     const token = generateToken();
     const invitation = {
+      profileId: profile.id,
+      kind,
       email,
       language,
       tokenHash: hashToken(token),
-      recipientAccountId: null,
       expiresAt: addDays(services.clock.now(), LIMITS.invitationLifetimeDays),
     };
-    await services.db.execute(sql`
-    insert into profile_invitations ${buildValues({ profileId: profile.id, kind, ...invitation })}
-    on conflict (profile_id, kind) do update set ${buildAssignments(invitation)}`);
+    await cancelInvitation(services, profile.id, kind);
+    await services.db.execute(sql`insert into profile_invitations ${buildValues(invitation)}`);
     await queueEmail(services, {
       to: email,
       language,
@@ -55,10 +56,14 @@ export async function getInvitations({ db, clock }, profileId) {
   return Object.fromEntries(invitations.map(({ kind, ...invitation }) => [kind, invitation]));
 }
 
-export async function cancelInvitation({ db }, profileId, kind) {
-  await db.execute(
-    sql`delete from profile_invitations where profile_id = ${profileId} and kind = ${kind}`,
-  );
+/** Also tells a recipient who is waiting for the handover. */
+export async function cancelInvitation(services, profileId, kind) {
+  const invitation = await services.db.queryRow(sql`
+    delete from profile_invitations where profile_id = ${profileId} and kind = ${kind}
+    returning recipient_account_id`);
+  if (invitation?.recipientAccountId) {
+    await publishAccountUpdate(services, invitation.recipientAccountId);
+  }
 }
 
 export async function requireInvitation({ db, clock }, kind, token) {

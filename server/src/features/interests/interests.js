@@ -32,6 +32,7 @@ async function acceptPair(services, { viewer, member }) {
 
 async function assertCanSend(services, { viewer, member }) {
   if (viewer.isPaused) throw new Refusal('profile_paused');
+  if (member.isPaused) throw new Refusal('profile_unavailable');
   const { waitEndsAt } = await services.db.queryRow(
     selectWaitEnd(viewer, member.id, services.clock.now()),
   );

@@ -8,12 +8,15 @@ export const expireInterests = ({ db, clock }, condition = sql`true`) =>
     update interests set state = 'expired', resolved_at = expires_at
     where state = 'pending' and expires_at <= ${clock.now()} and ${condition}`);
 
-/** Selects the end of the wait after a decline or withdrawal. It binds the sender's account. */
+/**
+ * Selects the end of the wait after a decline or withdrawal. It binds the account that sent the
+ * interest, and any account that received the sending profile in a handover.
+ */
 export const selectWaitEnd = (sender, toProfileId, now) => sql`
   select max(resolved_at) + make_interval(hours => ${LIMITS.interestWaitDays * 24}) as wait_ends_at
-  from interests
+  from interests join profiles sender on sender.id = from_profile_id
   where to_profile_id = ${toProfileId}
-    and (from_account_id = ${sender.ownerAccountId} or from_profile_id = ${sender.id})
+    and ${sender.ownerAccountId} in (from_account_id, sender.owner_account_id, sender.former_account_id)
     and state in ('declined', 'withdrawn') and resolved_at > ${addDays(now, -LIMITS.interestWaitDays)}`;
 
 /** Moves the pending interests that match `condition` to `state`, and tells both sides. */

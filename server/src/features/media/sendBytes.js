@@ -7,7 +7,7 @@ export function sendBytes(reply, bytes, contentType) {
   reply.type(contentType).header('accept-ranges', 'bytes');
   if (isUnsatisfiable)
     return reply.code(416).header('content-range', `bytes */${bytes.length}`).send();
-  if (ranges.length !== 1) return reply.send(bytes);
+  if (ranges.type !== 'bytes' || ranges.length !== 1) return reply.send(bytes);
 
   const [{ start, end }] = ranges;
   return reply

@@ -11,6 +11,9 @@ async function insertMedia({ db, clock, mediaStore }, { renditions, ...fields })
     sql`insert into media ${buildValues({ key, createdAt: clock.now(), ...fields })}`,
   );
   await mediaStore.putRenditions(key, renditions);
+  // If the owner was deleted meanwhile, the job that erases the bytes may already have run.
+  const rowCount = await db.execute(sql`select from media where key = ${key}`);
+  if (rowCount === 0) await mediaStore.deleteRenditions([key]);
   return key;
 }
 

@@ -1,6 +1,6 @@
 import { isSelfRun, LIMITS, Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
-import { lockAccounts } from '../../access/accounts.js';
+import { lockAccount } from '../../access/accounts.js';
 import { withTransaction } from '../../database/database.js';
 import { buildValues } from '../../database/statements.js';
 import { publishAccountUpdate } from '../../realtime/accountEvents.js';
@@ -29,7 +29,8 @@ const findCreatedProfile = ({ db }, accountId, { photoKeys, firstName, createdFo
 /** Publishes a profile from the wizard's answers, and returns its id. */
 export const createProfile = withTransaction(async (services, account, answers) => {
   if (account.role === 'wali') throw new Refusal('wali_read_only');
-  await lockAccounts(services, [account.id]);
+  const { suspensionReason } = await lockAccount(services, account.id);
+  if (suspensionReason) throw new Refusal('account_suspended');
   const createdProfile = await findCreatedProfile(services, account.id, answers);
   if (createdProfile) return createdProfile.id;
   await assertCanOwnProfile(services, account.id, answers);

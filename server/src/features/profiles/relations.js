@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { requireVisibleMember } from '../../access/profiles.js';
 import { selectWaitEnd } from '../interests/states.js';
+import { countWalis } from '../wali/links.js';
 import { presentProfile } from './publicProfiles.js';
 
 /** Selects `is_liked` and `interest_status` (sent, received, accepted or null) for `member`. */
@@ -18,6 +19,12 @@ export const buildRelationColumns = (viewer, now) => sql`
 
 export const pickRelation = ({ isLiked, interestStatus }) => ({ isLiked, interestStatus });
 
+/** Adds whether a wali supervises the member's chats, but not who he is. */
+export const getProfileDetail = async (services, member, viewer) => ({
+  ...presentProfile(services, member, viewer),
+  isSupervised: (await countWalis(services, member.id)) > 0,
+});
+
 /** The answer for Profile Detail. `chatId` names the chat from which it was opened, if any. */
 export async function getMemberProfile(services, viewer, { memberId, chatId }) {
   const now = services.clock.now();
@@ -34,5 +41,6 @@ export async function getMemberProfile(services, viewer, { memberId, chatId }) {
     where member.id = ${memberId}`);
 
   const revealChatId = isRevealed && chatId === relation.chatId ? chatId : null;
-  return { ...presentProfile(services, member, { ...viewer, revealChatId }), ...relation };
+  const detail = await getProfileDetail(services, member, { ...viewer, revealChatId });
+  return { ...detail, ...relation };
 }

@@ -10,8 +10,7 @@ import { object } from 'yup';
 import { createProfile } from './createProfile.js';
 import { editDetails, setPhotos, setVisibility } from './editProfile.js';
 import { recordActivity, setPosition } from './position.js';
-import { presentProfile } from './publicProfiles.js';
-import { getMemberProfile } from './relations.js';
+import { getMemberProfile, getProfileDetail } from './relations.js';
 
 const memberQuerySchema = object({ chatId: field.id() });
 
@@ -45,7 +44,7 @@ export async function registerProfileRoutes(app, { services }) {
   app.post('/profiles/:profileId/activity', ({ profile }) => recordActivity(services, profile.id));
 
   app.get('/profiles/:profileId/preview', ({ account, profile }) =>
-    presentProfile(services, profile, { ownerAccountId: account.id }),
+    getProfileDetail(services, profile, { ownerAccountId: account.id }),
   );
 
   app.get(

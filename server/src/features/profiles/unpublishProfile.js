@@ -3,6 +3,7 @@ import { buildParticipantCondition } from '../../access/chats.js';
 import { publishProfileRemoval } from '../../realtime/accountEvents.js';
 import { publishProfileChats } from '../chats/events.js';
 import { endChats } from '../chats/lifecycle.js';
+import { cancelInvitation, INVITATION_KINDS } from '../family/invitations.js';
 import { cancelInterests } from '../interests/states.js';
 import { resetVerification } from '../verification/attempts.js';
 import { endWaliLinks } from '../wali/links.js';
@@ -13,7 +14,7 @@ export async function unpublishProfile(services, profileId) {
   await endChats(services, buildParticipantCondition([profileId]));
   await endWaliLinks(services, sql`ward_profile_id = ${profileId}`, 'revoked');
   await resetVerification(services, profileId);
-  await services.db.execute(sql`delete from profile_invitations where profile_id = ${profileId}`);
+  for (const kind of INVITATION_KINDS) await cancelInvitation(services, profileId, kind);
   await publishProfileChats(services, [profileId]);
   await publishProfileRemoval(services, [profileId]);
 }

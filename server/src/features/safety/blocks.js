@@ -2,13 +2,14 @@ import { Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { lockAccounts } from '../../access/accounts.js';
 import { buildParticipantCondition, createReader, findChats } from '../../access/chats.js';
+import { getResponsibleAccountId } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { queryPage } from '../../database/pagination.js';
 import { buildValues } from '../../database/statements.js';
 import { publishProfileRemoval } from '../../realtime/accountEvents.js';
 import { publishChatUpdates } from '../chats/events.js';
 import { endChats } from '../chats/lifecycle.js';
-import { cancelInterests } from '../interests/states.js';
+import { cancelInterests, closeInterests } from '../interests/states.js';
 
 async function listProfileIds({ db }, accountId) {
   const profiles = await db.queryRows(
@@ -25,13 +26,22 @@ async function publishSharedChats(services, firstIds, secondIds) {
   await publishChatUpdates(services, chats);
 }
 
+/** The blocker's own interests count as withdrawn, so that unblocking is no way around the wait. */
+async function closeSharedInterests(services, ownIds, blockedIds) {
+  const buildCondition = (fromIds, toIds) =>
+    sql`from_profile_id = any(${fromIds}) and to_profile_id = any(${toIds})`;
+  await closeInterests(services, buildCondition(ownIds, blockedIds), 'withdrawn');
+  await cancelInterests(services, buildCondition(blockedIds, ownIds));
+}
+
 /** Separates every profile of the viewer's account from every profile of the member's. */
 export const blockMember = withTransaction(async (services, viewer, member) => {
-  if (member.status === 'deleted') return;
-  await lockAccounts(services, [viewer.ownerAccountId, member.ownerAccountId]);
+  const blockedAccountId = getResponsibleAccountId(member);
+  if (!blockedAccountId || blockedAccountId === viewer.ownerAccountId) return;
+  await lockAccounts(services, [viewer.ownerAccountId, blockedAccountId]);
   const record = {
     blockerAccountId: viewer.ownerAccountId,
-    blockedAccountId: member.ownerAccountId,
+    blockedAccountId,
     blockerProfileId: viewer.id,
     blockedProfileId: member.id,
     createdAt: services.clock.now(),
@@ -39,19 +49,15 @@ export const blockMember = withTransaction(async (services, viewer, member) => {
   await services.db.execute(sql`insert into blocks ${buildValues(record)} on conflict do nothing`);
 
   const ownIds = await listProfileIds(services, viewer.ownerAccountId);
-  const blockedIds = await listProfileIds(services, member.ownerAccountId);
-  const allIds = [...ownIds, ...blockedIds];
-  await cancelInterests(
-    services,
-    sql`from_profile_id = any(${allIds}) and to_profile_id = any(${allIds})`,
-  );
+  const blockedIds = await listProfileIds(services, blockedAccountId);
+  await closeSharedInterests(services, ownIds, blockedIds);
   for (const ownId of ownIds) {
     const reader = createReader(viewer.ownerAccountId, ownId);
     await endChats(services, buildSharedChatCondition([ownId], blockedIds), { reader });
   }
   await publishSharedChats(services, ownIds, blockedIds);
   await publishProfileRemoval(services, blockedIds, [viewer.ownerAccountId]);
-  await publishProfileRemoval(services, ownIds, [member.ownerAccountId]);
+  await publishProfileRemoval(services, ownIds, [blockedAccountId]);
 });
 
 /** Restores visibility alone: ended chats and cancelled interests stay so. */
@@ -90,6 +96,7 @@ export const copyProfileBlocks = ({ db }, profileId, accountId) =>
       case when blocked_profile_id = ${profileId} then ${accountId} else blocked_account_id end,
       blocker_profile_id, blocked_profile_id, created_at
     from blocks, (select owner_account_id from profiles where id = ${profileId}) profile
-    where (blocker_account_id = owner_account_id and blocker_profile_id = ${profileId})
-      or (blocked_account_id = owner_account_id and blocked_profile_id = ${profileId})
+    where ((blocker_account_id = owner_account_id and blocker_profile_id = ${profileId})
+        or (blocked_account_id = owner_account_id and blocked_profile_id = ${profileId}))
+      and ${accountId} not in (blocker_account_id, blocked_account_id)
     on conflict do nothing`);

@@ -1,6 +1,7 @@
 import { LIMITS, Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { getPartnerId, requireReadableChat } from '../../access/chats.js';
+import { getResponsibleAccountId } from '../../access/profiles.js';
 import { runInTransaction } from '../../database/database.js';
 import { buildValues } from '../../database/statements.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
@@ -47,7 +48,7 @@ export async function reportMember(services, { reader, target, chatId, reason, d
     reporterAccountId: reader.accountId,
     reporterProfileId: reader.profileId,
     targetProfileId: target.id,
-    targetAccountId: target.ownerAccountId ?? target.formerAccountId,
+    targetAccountId: getResponsibleAccountId(target),
     reason,
     details,
     evidence,

@@ -5,7 +5,7 @@ import { lockAccounts } from '../../access/accounts.js';
 import { lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { publishEvent } from '../../realtime/eventChannel.js';
-import { consumeRateLimit } from '../../security/rateLimits.js';
+import { assertBelowRateLimit, consumeRateLimit } from '../../security/rateLimits.js';
 import { attachMedia, deleteMedia } from '../media/attachments.js';
 import { updateProfile } from '../profiles/records.js';
 
@@ -27,6 +27,7 @@ const deleteSelfies = (services, profileId) =>
 /** Asking again returns the same pose, so nobody can draw poses until one suits an old photo. */
 export const issuePose = withTransaction(async (services, ownProfile) => {
   const profile = await lockUnverifiedProfile(services, ownProfile);
+  await assertBelowRateLimit(services, 'selfie', profile.id);
   const openPose = await findOpenPose(services, profile.id);
   if (openPose) return openPose;
 

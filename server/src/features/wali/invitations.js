@@ -7,8 +7,9 @@ import { queueEmail } from '../../mail/emails.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
 import { generateToken, hashToken } from '../../security/tokens.js';
 import { findAccount } from '../accounts/accounts.js';
+import { publishProfileChats } from '../chats/events.js';
 import { addNotice } from '../chats/lifecycle.js';
-import { publishLinkChange } from './links.js';
+import { countWalis, lockWardAccounts, publishLinkChange } from './links.js';
 
 async function assertCanInvite(services, ward, email) {
   if (ward.gender !== 'female') throw new Refusal('women_only');
@@ -67,10 +68,15 @@ export async function requireWaliInvitation({ db, clock }, token) {
 }
 
 export const acceptWaliInvitation = withTransaction(async (services, invitation, accountId) => {
+  await lockWardAccounts(services, sql`id = ${invitation.id}`);
   const link = await services.db.queryRow(sql`
     update wali_links set state = 'active', wali_account_id = ${accountId}, token_hash = null
-    where token_hash = ${invitation.tokenHash} returning *`);
+    where token_hash = ${invitation.tokenHash} and expires_at > ${services.clock.now()} returning *`);
   if (!link) throw new Refusal('link_invalid');
   await publishLinkChange(services, link);
-  await addNotice(services, sql`woman_profile_id = ${link.wardProfileId}`, 'supervision_started');
+
+  // A second wali joins chats that are already supervised.
+  const wardId = link.wardProfileId;
+  if ((await countWalis(services, wardId)) > 1) await publishProfileChats(services, [wardId]);
+  else await addNotice(services, sql`woman_profile_id = ${wardId}`, 'supervision_started');
 });
