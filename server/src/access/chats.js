@@ -59,12 +59,22 @@ export async function lockChats(services, condition) {
   return findChats(services, sql`chats.id = any(${rows.map(row => row.id)})`);
 }
 
-export function assertCanRead(chat, reader) {
-  if (
-    !chat?.readers.some(({ id, accountId }) => id === reader.id && accountId === reader.accountId)
-  ) {
-    throw new Refusal('chat_unavailable');
-  }
+/** Like `lockChats`, without waiting: `busyIds` are the chats that another transaction has locked. */
+export async function tryLockChats(services, chatIds) {
+  const rows = await services.db.queryRows(sql`
+    select id, not exists (select from chats unlocked where unlocked.id = chats.id
+      for no key update skip locked) as is_busy
+    from chats where id = any(${chatIds})`);
+  const lockedIds = rows.filter(row => !row.isBusy).map(row => row.id);
+  return {
+    chats: await findChats(services, sql`chats.id = any(${lockedIds})`),
+    busyIds: new Set(rows.filter(row => row.isBusy).map(row => row.id)),
+  };
+}
+
+export function assertCanRead(chat, { accountId, scope }) {
+  const isSameReader = reader => reader.accountId === accountId && reader.scope === scope;
+  if (!chat?.readers.some(isSameReader)) throw new Refusal('chat_unavailable');
 }
 
 export function assertIsMember(chat, reader) {
@@ -73,9 +83,6 @@ export function assertIsMember(chat, reader) {
     (reader.isWali || ![chat.womanAccountId, chat.manAccountId].includes(reader.accountId));
   if (isOnlyWali) throw new Refusal('wali_read_only');
   assertCanRead(chat, reader);
-  if (![chat.womanProfileId, chat.manProfileId].includes(reader.profileId)) {
-    throw new Refusal('profile_not_owned');
-  }
 }
 
 export function assertIsOpen(chat) {

@@ -1,34 +1,37 @@
 import { Refusal, SECOND_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import { requireAccount } from '../access/accounts.js';
 import { toRefusal } from '../http/errors.js';
+import { parseFrame, sendFrame } from './frames.js';
 
 export const SOCKET_LIMITS = {
   authTimeoutMs: 10 * SECOND_MS,
   idleTimeoutMs: 75 * SECOND_MS,
   socketsPerAccount: 20,
+  frameBytes: 32 * 1024,
   windowMs: 10 * SECOND_MS,
   framesPerWindow: 100,
   framesBeforeClose: 200,
 };
 
-function parseFrame(bytes) {
-  try {
-    const frame = JSON.parse(bytes);
-    const hasValidId = frame.id === undefined || Number.isInteger(frame.id);
-    return typeof frame.event === 'string' && hasValidId ? frame : null;
-  } catch {
-    return null;
-  }
-}
+/** After any other refusal of `auth`, reconnecting with the same token cannot succeed. */
+const RETRYABLE_CLOSE_CODES = {
+  server_error: SOCKET_CLOSE_CODES.restarting,
+  rate_limited: SOCKET_CLOSE_CODES.flooding,
+};
+
+const getToken = frame =>
+  frame?.event === 'auth' && typeof frame.data?.token === 'string' ? frame.data.token : null;
 
 /** Runs the protocol on one socket: `auth` first, then events, each acknowledged by its `id`. */
 export function serveConnection(socket, { services, socketHub, handlers }) {
-  let account = null;
+  let authentication = null;
   let windowStartMs = performance.now();
   let frameCount = 0;
-  let closeTimer = setTimeout(() => socket.terminate(), SOCKET_LIMITS.authTimeoutMs);
+  let closeTimer = setTimeout(terminateSocket, SOCKET_LIMITS.authTimeoutMs);
 
-  const sendFrame = frame => socket.send(JSON.stringify(frame));
+  function terminateSocket() {
+    socket.terminate();
+  }
 
   function countFrame() {
     if (performance.now() - windowStartMs > SOCKET_LIMITS.windowMs) {
@@ -36,53 +39,54 @@ export function serveConnection(socket, { services, socketHub, handlers }) {
       frameCount = 0;
     }
     frameCount += 1;
+    if (frameCount > SOCKET_LIMITS.framesBeforeClose) {
+      socket.close(SOCKET_CLOSE_CODES.flooding, 'rate_limited');
+    }
+    return frameCount;
   }
 
-  async function authenticate(bytes) {
-    const { event, data } = parseFrame(bytes) ?? {};
-    const token = event === 'auth' && typeof data?.token === 'string' ? data.token : null;
+  /** Resolves to the account, unless the socket has closed. */
+  async function authenticateSocket(frame) {
     try {
-      const { id, sessionId } = await requireAccount(services, token);
-      account = { id, sessionId };
+      const { id, sessionId } = await requireAccount(services, getToken(frame));
+      if (socket.readyState !== socket.OPEN) return;
+      if (socketHub.countConnections(id) >= SOCKET_LIMITS.socketsPerAccount) {
+        throw new Refusal('rate_limited');
+      }
+      const account = { id, sessionId };
+      socketHub.addConnection(socket, account);
+      clearTimeout(closeTimer);
+      closeTimer = setTimeout(terminateSocket, SOCKET_LIMITS.idleTimeoutMs);
+      sendFrame([socket], { event: 'ready' });
+      return account;
     } catch (error) {
       const { code } = toRefusal(error, services.logger);
-      const { restarting, unauthorized } = SOCKET_CLOSE_CODES;
-      return socket.close(code === 'server_error' ? restarting : unauthorized, code);
+      socket.close(RETRYABLE_CLOSE_CODES[code] ?? SOCKET_CLOSE_CODES.unauthorized, code);
     }
-    if (socket.readyState !== socket.OPEN) return;
-    if (!socketHub.isListening()) return socket.close(SOCKET_CLOSE_CODES.restarting);
-    if (socketHub.countConnections(account.id) >= SOCKET_LIMITS.socketsPerAccount) {
-      return socket.close(SOCKET_CLOSE_CODES.flooding, 'rate_limited');
-    }
-
-    clearTimeout(closeTimer);
-    closeTimer = setTimeout(() => socket.terminate(), SOCKET_LIMITS.idleTimeoutMs);
-    socketHub.addConnection(socket, account);
-    socket.on('message', handleFrame);
-    sendFrame({ event: 'ready' });
   }
 
-  async function handleFrame(bytes) {
-    // A revoked client can keep sending until it answers the close frame.
+  async function handleFrame(frame) {
+    const isOverLimit = countFrame() > SOCKET_LIMITS.framesPerWindow;
+    const account = await authentication;
     if (socket.readyState !== socket.OPEN) return;
-    closeTimer.refresh();
-    countFrame();
-    if (frameCount > SOCKET_LIMITS.framesBeforeClose) {
-      return socket.close(SOCKET_CLOSE_CODES.flooding, 'rate_limited');
-    }
-    const frame = parseFrame(bytes);
     if (!frame) return socket.close(SOCKET_CLOSE_CODES.malformedFrame, 'invalid');
+    closeTimer.refresh();
 
     try {
-      if (frameCount > SOCKET_LIMITS.framesPerWindow) throw new Refusal('rate_limited');
+      if (isOverLimit) throw new Refusal('rate_limited');
       if (!handlers.has(frame.event)) throw new Refusal('invalid', { field: 'event' });
       const data = await handlers.get(frame.event)(account, frame.data);
-      sendFrame({ event: 'ack', id: frame.id, data });
+      sendFrame([socket], { event: 'ack', id: frame.id, data });
     } catch (error) {
-      sendFrame({ event: 'ack', id: frame.id, error: toRefusal(error, services.logger) });
+      sendFrame([socket], { event: 'ack', id: frame.id, error: toRefusal(error, services.logger) });
     }
   }
 
-  socket.once('message', authenticate);
-  socket.once('close', () => clearTimeout(closeTimer));
+  socket.on('message', bytes => {
+    // A revoked client can keep sending until it answers the close frame.
+    if (socket.readyState !== socket.OPEN) return;
+    if (authentication) handleFrame(parseFrame(bytes));
+    else authentication = authenticateSocket(parseFrame(bytes));
+  });
+  socket.on('close', () => clearTimeout(closeTimer));
 }

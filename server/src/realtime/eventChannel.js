@@ -5,6 +5,12 @@ import sql from 'sql-template-tag';
 
 const CHANNEL = 'rifqa_events';
 const RECONNECT_DELAY_MS = 500;
+// The listener never writes, so only TCP keepalive detects a dead peer. Its default is two hours.
+const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 // A NOTIFY payload must be shorter than 8,000 bytes, header included.
 const CHUNK_PATTERN = /.{1,7900}/g;
 
@@ -33,7 +39,7 @@ export async function listenForEvents({ settings, logger }, { onEnvelopes, onInt
   let isClosed = false;
 
   async function connect() {
-    const client = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+    const client = new pg.Client({ connectionString: settings.databaseUrl, ...CONNECTION_OPTIONS });
     let encodedBatch = '';
     client.on('error', error => logger.warn({ err: error }, 'Event listener disconnected'));
     client.on('notification', ({ payload }) => {
@@ -44,8 +50,13 @@ export async function listenForEvents({ settings, logger }, { onEnvelopes, onInt
       encodedBatch = '';
       onEnvelopes(envelopes);
     });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     client.once('end', reconnect);
     activeClient = client;
     if (isClosed) await client.end();

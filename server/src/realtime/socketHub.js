@@ -1,28 +1,34 @@
-import { MINUTE_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { MINUTE_MS, Refusal, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import { findValidSessionIds, SESSIONS_REVOKED } from '../features/accounts/sessions.js';
 import { recordPresence } from '../features/notices/presence.js';
+import { SOCKET_LIMITS } from './connection.js';
 import { listenForEvents } from './eventChannel.js';
-
-const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
+import { sendFrame } from './frames.js';
 
 /** Holds this process's authenticated sockets and delivers published events to them. */
 export async function startSocketHub(services) {
   const connectionsByAccountId = new Map();
+  // A socket whose token is being checked is not registered yet, so it would miss its revocation.
+  const recentlyRevokedIds = new Set();
 
   const getConnections = (accountIds = [...connectionsByAccountId.keys()]) =>
     accountIds.flatMap(accountId => connectionsByAccountId.get(accountId) ?? []);
 
-  function deliverEnvelope({ accountIds, event, data }) {
-    const frame = JSON.stringify({ event, data });
-    for (const { socket, sessionId } of getConnections(accountIds)) {
-      if (event === SESSIONS_REVOKED) {
-        if (data.sessionIds.includes(sessionId)) socket.close(SOCKET_CLOSE_CODES.unauthorized);
-      } else if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-        socket.terminate();
-      } else {
-        socket.send(frame);
-      }
+  function closeSessions(connections, sessionIds) {
+    for (const sessionId of sessionIds) {
+      recentlyRevokedIds.add(sessionId);
+      setTimeout(() => recentlyRevokedIds.delete(sessionId), SOCKET_LIMITS.authTimeoutMs).unref();
     }
+    for (const { socket, sessionId } of connections) {
+      if (sessionIds.includes(sessionId)) socket.close(SOCKET_CLOSE_CODES.unauthorized);
+    }
+  }
+
+  function deliverEnvelope({ accountIds, event, data }) {
+    const connections = getConnections(accountIds);
+    if (event === SESSIONS_REVOKED) return closeSessions(connections, data.sessionIds);
+    const sockets = connections.map(connection => connection.socket);
+    sendFrame(sockets, { event, data });
   }
 
   async function auditConnections() {
@@ -52,12 +58,15 @@ export async function startSocketHub(services) {
     isListening: listener.isListening,
     countConnections: accountId => getConnections([accountId]).length,
 
+    /** Throws a Refusal if the socket would miss events or its session has just been revoked. */
     addConnection(socket, { id: accountId, sessionId }) {
-      connectionsByAccountId.set(accountId, [
-        ...getConnections([accountId]),
-        { socket, sessionId },
-      ]);
-      socket.once('close', () => {
+      if (!listener.isListening()) throw new Refusal('server_error');
+      if (recentlyRevokedIds.has(sessionId)) throw new Refusal('unauthorized');
+      connectionsByAccountId.set(
+        accountId,
+        getConnections([accountId]).concat({ socket, sessionId }),
+      );
+      socket.on('close', () => {
         const remaining = getConnections([accountId]).filter(other => other.socket !== socket);
         if (remaining.length > 0) connectionsByAccountId.set(accountId, remaining);
         else connectionsByAccountId.delete(accountId);

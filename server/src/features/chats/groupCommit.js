@@ -2,8 +2,8 @@ const MAX_BATCH_SIZE = 200;
 
 /**
  * Returns a function that submits one request to `runBatch`. A request runs at once when idle, and
- * those that arrive during a batch share the next one, with its single commit. `runBatch` returns
- * a value or an Error for each request.
+ * those that arrive during a batch share the next one, with its single commit. `runBatch` resolves
+ * to one result for each request; if it rejects, they all do.
  */
 export function createGroupCommit(runBatch) {
   const queue = [];
@@ -13,12 +13,11 @@ export function createGroupCommit(runBatch) {
     isRunning = true;
     while (queue.length > 0) {
       const batch = queue.splice(0, MAX_BATCH_SIZE);
-      const results = await runBatch(batch.map(item => item.request)).catch(error =>
-        batch.map(() => error),
-      );
-      for (const [index, result] of results.entries()) {
-        if (result instanceof Error) batch[index].reject(result);
-        else batch[index].resolve(result);
+      try {
+        const results = await runBatch(batch.map(item => item.request));
+        for (const [index, item] of batch.entries()) item.resolve(results[index]);
+      } catch (error) {
+        for (const item of batch) item.reject(error);
       }
     }
     isRunning = false;

@@ -45,7 +45,7 @@ export async function addNotice(services, condition, notice) {
 
 /** Ends the matching open chats, which also takes back their reveals. */
 export async function endChats(services, condition, { reader, closingNote } = {}) {
-  const chats = await lockChats(services, sql`state = 'active' and ${condition}`);
+  const chats = await lockChats(services, sql`state = 'active' and (${condition})`);
   await services.db.execute(sql`
     update chats
     set state = 'ended', is_revealed = false, ended_by = ${reader?.isWali ? 'wali' : 'member'},

@@ -55,11 +55,13 @@ export async function insertMessages(services, entries) {
 
 /** Returns one page, oldest first: the messages just `after` a time, or the last `before` one. */
 export async function listMessages({ db }, chatId, { before, after }) {
+  // The planner assumes an average thread, and with a constant limit it reads and sorts all of it.
+  // The subquery hides the limit, so it follows the index and stops at the end of the page.
   const rows = await db.queryRows(sql`
     select ${MESSAGE_JSON} as message from messages
     where chat_id = ${chatId} and sent_at > ${after ?? '-infinity'} and sent_at < ${before ?? 'infinity'}
     order by sent_at ${after ? sql`asc` : sql`desc`}
-    limit ${LIMITS.messagePageSize + 1}`);
+    limit (select ${LIMITS.messagePageSize + 1}::integer)`);
   const messages = rows.slice(0, LIMITS.messagePageSize).map(row => row.message);
   return { items: after ? messages : messages.reverse(), hasMore: rows.length > messages.length };
 }

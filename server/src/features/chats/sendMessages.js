@@ -1,9 +1,12 @@
 import { Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
-import { assertIsMember, assertIsOpen, lockChats } from '../../access/chats.js';
+import { assertIsMember, assertIsOpen, tryLockChats } from '../../access/chats.js';
 import { withTransaction } from '../../database/database.js';
 import { attachMedia } from '../media/attachments.js';
 import { createNextMessage, insertMessages, MESSAGE_JSON } from './messages.js';
+
+/** The result of a request that was skipped because another transaction has locked its chat. */
+export const CHAT_BUSY = Symbol('CHAT_BUSY');
 
 const MEDIA_PURPOSES_BY_TYPE = { photo: 'chat_photo', voice: 'voice' };
 
@@ -33,17 +36,26 @@ async function attachMessageMedia(services, { reader, draft }) {
 }
 
 /**
- * Writes a batch of `{reader, draft}` requests in one transaction. Returns, for each one, its
- * message or its Refusal. A repeated request gives the message that it first made.
+ * Writes a batch of `{reader, draft}` requests in one transaction.
+ * Returns, for each one, its message, its Refusal or CHAT_BUSY. A repeated request gives the message
+ * that it first made. `lockTimeoutMs` bounds the wait for any lock other than a chat's.
  */
-export const sendMessages = withTransaction(async (services, requests) => {
+export const sendMessages = withTransaction(async (services, requests, lockTimeoutMs = 0) => {
+  await services.db.execute(sql`select set_config('lock_timeout', ${lockTimeoutMs}, true)`);
   const drafts = requests.map(request => request.draft);
-  const chats = await lockChats(services, sql`id = any(${drafts.map(draft => draft.chatId)})`);
+  const { chats, busyIds } = await tryLockChats(
+    services,
+    drafts.map(draft => draft.chatId),
+  );
   const chatsById = new Map(chats.map(chat => [chat.id, chat]));
-  const messagesByKey = await findStoredMessages(services, drafts);
+  const messagesByKey = await findStoredMessages(
+    services,
+    drafts.filter(draft => chatsById.has(draft.chatId)),
+  );
   const newEntries = [];
 
   async function acceptRequest({ reader, draft }) {
+    if (busyIds.has(draft.chatId)) return CHAT_BUSY;
     const chat = chatsById.get(draft.chatId);
     assertIsMember(chat, reader);
     const key = getIdempotencyKey(draft);

@@ -1,12 +1,11 @@
 import { chatEventSchema, messageSchema, parseInput, readMarkSchema } from '@rifqa/rules';
 import { createReader } from '../../access/chats.js';
-import { createGroupCommit } from './groupCommit.js';
-import { sendMessages } from './sendMessages.js';
+import { createSendQueue } from './sendQueue.js';
 import { markRead, signalTyping } from './signals.js';
 
 /** Returns the handlers of the events that a client can send, by event name. */
 export function createChatEventHandlers(services) {
-  const submitMessage = createGroupCommit(requests => sendMessages(services, requests));
+  const submitMessage = createSendQueue(services);
 
   return {
     'message.send'(account, data) {
