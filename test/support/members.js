@@ -85,8 +85,12 @@ export async function startChat(sender, recipient) {
   return (await recipient.post(`${recipient.path}/interests/${id}/accept`)).chatId;
 }
 
+/** Resolves to a man and a woman who have had no contact. */
+export const createPair = (server, womanOverrides) =>
+  Promise.all([createMan(server), createWoman(server, womanOverrides)]);
+
 export async function createCouple(server) {
-  const [man, woman] = await Promise.all([createMan(server), createWoman(server)]);
+  const [man, woman] = await createPair(server);
   return { man, woman, chatId: await startChat(man, woman) };
 }
 

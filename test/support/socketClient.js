@@ -36,6 +36,12 @@ export async function connectSocket(server, { token, profileId }) {
     return ack.data;
   }
 
+  /** Resolves once every frame that the server has already sent is in `frames`. */
+  async function flushFrames() {
+    socket.ping();
+    await once(socket, 'pong');
+  }
+
   const sendMessage = (chatId, content) =>
     request('message.send', { chatId, profileId, clientId: randomUUID(), ...content });
 
@@ -45,6 +51,7 @@ export async function connectSocket(server, { token, profileId }) {
     socket,
     frames,
     takeEvent,
+    flushFrames,
     request,
     sendMessage,
     sendText: (chatId, text) => sendMessage(chatId, { type: 'text', text }),

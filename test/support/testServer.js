@@ -46,8 +46,11 @@ export async function startTestServer({ environment, ...overrides } = {}) {
   /** Removes and returns the oldest matching email, with its `link` and `code`. */
   async function takeEmail(to, subjectPattern = /./) {
     const isMatch = email => email.to === to && subjectPattern.test(email.subject);
-    const email = await waitUntil(() => mailbox.emails.findLast(isMatch), `an email to ${to}`);
-    mailbox.emails.splice(mailbox.emails.indexOf(email), 1);
+    function removeMatch() {
+      const index = mailbox.emails.findLastIndex(isMatch);
+      return index >= 0 && mailbox.emails.splice(index, 1)[0];
+    }
+    const email = await waitUntil(removeMatch, `an email to ${to}`);
     const [link] = email.text.match(/^http\S+$/m);
     return { ...email, link, code: email.text.match(/^\d{6}$/m)?.[0] };
   }
