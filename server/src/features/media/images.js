@@ -6,18 +6,21 @@ const THUMBNAIL_EDGE = 240;
 const BLUR_SOURCE_EDGE = 16;
 const TEASER_SOURCE_EDGE = 4;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+// The first box of a HEIC file lists its brands, four characters each. sharp cannot decode one.
+const HEIC_HEADER = /^.{4}ftyp(.{4})*hei[cx]/s;
+const HEADER_BYTES = 64;
 
 // Every upload is different, so the operation cache would only hold memory.
 sharp.cache(false);
 
 /** Returns upright pixels with no metadata. Only decoding shows that a file is a valid image. */
 async function decodeImage(bytes) {
+  if (HEIC_HEADER.test(bytes.toString('latin1', 0, HEADER_BYTES))) throw new Refusal('image_heic');
   const refuseUnreadable = () => Promise.reject(new Refusal('image_unreadable'));
-  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
   if (!ACCEPTED_FORMATS.includes(format)) return refuseUnreadable();
-  if (compression === 'hevc') throw new Refusal('image_heic');
   if (width * height > LIMITS.imagePixels) throw new Refusal('image_too_large');
 
   return sharp(bytes, { failOn: 'error' })
