@@ -24,6 +24,8 @@ function findAwayAccounts({ db, clock }) {
       from interests
       join profiles on profiles.id = case state when 'pending' then to_profile_id else from_profile_id end
       where state in ('pending', 'accepted')
+        and not exists (select from profiles party
+          where party.id in (from_profile_id, to_profile_id) and party.is_suspended)
         and coalesce(resolved_at, interests.created_at) > ${getTimeAgo(LOOKBACK_MS)}
     )
     select accounts.id, email, language,
