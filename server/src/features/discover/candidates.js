@@ -3,7 +3,7 @@ import { decodeCursor, encodeCursor } from '../../database/pagination.js';
 import { presentCard } from '../profiles/publicProfiles.js';
 import { pickRelation } from '../profiles/relations.js';
 import { getFilters } from './filters.js';
-import { findNearestMembers } from './search.js';
+import { findNearestMembers, getSortKey } from './search.js';
 
 /** Returns one page of the viewer's Discover list, nearest first. */
 export async function listCandidates(services, viewer, cursor) {
@@ -13,20 +13,16 @@ export async function listCandidates(services, viewer, cursor) {
   // A cursor is valid only for the search that made it: in another it would repeat or skip cards.
   const listId = JSON.stringify(['discover', viewer.id, viewer.lat, viewer.lng, radiusKm, filters]);
 
-  const rows = await findNearestMembers(services, {
-    viewer,
+  const rows = await findNearestMembers(services, viewer, {
     filters,
     radiusKm,
-    after: cursor ? decodeCursor(services, listId, cursor) : null,
+    afterKey: cursor ? decodeCursor(services, listId, cursor) : null,
     rowCount: LIMITS.pageSize + 1,
   });
   const pageRows = rows.slice(0, LIMITS.pageSize);
-  const lastRow = pageRows.at(-1);
+  const hasNextPage = rows.length > pageRows.length;
   return {
     items: pageRows.map(row => ({ ...presentCard(services, row, viewer), ...pickRelation(row) })),
-    nextCursor:
-      rows.length > pageRows.length
-        ? encodeCursor(services, listId, { distance: lastRow.distance, id: lastRow.id })
-        : null,
+    nextCursor: hasNextPage ? encodeCursor(services, listId, getSortKey(pageRows.at(-1))) : null,
   };
 }

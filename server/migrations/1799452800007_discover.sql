@@ -1,0 +1,40 @@
+-- Up Migration
+
+-- Both extensions are trusted, so the database's owner can create them without being a superuser.
+create extension if not exists cube;
+create extension if not exists btree_gist;
+
+-- The chord between two such vectors sorts as the haversine distance does, and needs no special
+-- case at the poles or the 180th meridian.
+create function to_unit_vector(lat double precision, lng double precision) returns cube
+  language sql immutable strict parallel safe
+  return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
+alter table profiles
+  add unit_vector cube generated always as (to_unit_vector(lat, lng)) stored,
+  -- Counts down, so that the newest of the profiles at one distance comes first.
+  add recency_rank integer generated always as identity
+    (increment by -1 minvalue 1 maxvalue 2147483647),
+  -- One lexeme for each answer that a filter can select.
+  add traits tsvector generated always as (array_to_tsvector(array_remove(
+    languages || array[
+      'ethnicity:' || ethnicity,
+      'faith:' || faith_level,
+      'prayer:' || prayer,
+      'sect:' || sect,
+      'marital:' || marital_history,
+      'children:' || wants_children,
+      'timeline:' || marriage_timeline,
+      'for:' || created_for,
+      case when relocate then 'relocate' end,
+      case when verification = 'verified' then 'verified' end
+    ], null))) stored;
+
+-- One index for each gender of viewer. A scan returns rows ordered by the first two columns, and
+-- skips every subtree whose birth dates or traits rule out a match.
+create index profiles_discover_women on profiles
+  using gist (unit_vector, recency_rank, birth_date, traits)
+  where status = 'active' and gender <> 'male';
+create index profiles_discover_men on profiles
+  using gist (unit_vector, recency_rank, birth_date, traits)
+  where status = 'active' and gender <> 'female';

@@ -1,0 +1,37 @@
+import { CHOICES, expandSects, getCreatedBy, getLatestBirthDate, LIMITS } from '@rifqa/rules';
+import sql, { join } from 'sql-template-tag';
+
+const addPrefix = (prefix, codes) => codes.map(code => `${prefix}:${code}`);
+
+/** Returns a group of `profiles.traits` lexemes for each filter in use. A match has one of each. */
+function getTraitGroups(filters) {
+  const createdFor = CHOICES.createdFor.filter(code =>
+    filters.createdBy.includes(getCreatedBy(code)),
+  );
+  return [
+    filters.languages,
+    addPrefix('ethnicity', filters.ethnicities),
+    addPrefix('faith', filters.faithLevels),
+    addPrefix('prayer', filters.prayers),
+    addPrefix('sect', expandSects(filters.sects)),
+    addPrefix('marital', filters.maritalHistory),
+    addPrefix('children', filters.wantsChildren),
+    addPrefix('timeline', filters.marriageTimelines),
+    addPrefix('for', createdFor),
+    filters.relocateOnly ? ['relocate'] : [],
+    filters.verifiedOnly ? ['verified'] : [],
+  ].filter(traits => traits.length > 0);
+}
+
+const formatTraitGroup = traits => `(${traits.map(trait => `'${trait}'`).join(' | ')})`;
+
+/** The `member` row matches every filter but the distance. */
+export function buildFilterCondition(filters, now) {
+  const conditions = [sql`member.birth_date <= ${getLatestBirthDate(filters.ageMin, now)}`];
+  if (filters.ageMax < LIMITS.filterAgeMax) {
+    conditions.push(sql`member.birth_date > ${getLatestBirthDate(filters.ageMax + 1, now)}`);
+  }
+  const traitQuery = getTraitGroups(filters).map(formatTraitGroup).join(' & ');
+  if (traitQuery) conditions.push(sql`member.traits @@ ${traitQuery}::tsquery`);
+  return join(conditions, ' and ');
+}
