@@ -5,6 +5,8 @@ import { deleteMedia } from '../features/media/attachments.js';
 
 const PENDING_SIGN_UP_DAYS = 7;
 const UNATTACHED_UPLOAD_DAYS = 2;
+// A wizard draft holds the keys of its photos, and people return to one after weeks.
+const DRAFT_PHOTO_DAYS = 30;
 
 export async function sweepExpiredData(services) {
   const { db, clock } = services;
@@ -28,7 +30,8 @@ export async function sweepExpiredData(services) {
   await deleteMedia(
     services,
     sql`profile_id is null and report_id is null
-      and created_at <= ${addDays(now, -UNATTACHED_UPLOAD_DAYS)}`,
+      and created_at <= ${addDays(now, -UNATTACHED_UPLOAD_DAYS)}
+      and (purpose <> 'profile_photo' or created_at <= ${addDays(now, -DRAFT_PHOTO_DAYS)})`,
   );
 
   const isPastRetention = sql`closed_at <= ${addDays(now, -LIMITS.evidenceRetentionDays)}`;
