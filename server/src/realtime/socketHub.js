@@ -55,7 +55,6 @@ export async function startSocketHub(services) {
   }, MINUTE_MS);
 
   return {
-    isListening: listener.isListening,
     countConnections: accountId => getConnections([accountId]).length,
 
     /** Throws a Refusal if the socket would miss events or its session has just been revoked. */

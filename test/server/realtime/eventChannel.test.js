@@ -11,6 +11,7 @@ import { waitUntil } from '../../support/waitUntil.js';
 import { flushEvents, listEvents } from '../chats/support.js';
 
 const EVENT = 'test.event';
+const TERMINATED_CLOSE_CODE = 1006;
 const server = setUpServer();
 let account, client;
 
@@ -52,6 +53,18 @@ test('the event of a rolled-back transaction never arrives', async () => {
   await expect(transaction).rejects.toThrow('Rollback');
 
   expect(await countEvents(client)).toBe(0);
+});
+
+test('a client that stops reading is disconnected', async () => {
+  const otherClient = await connectSocket(server, await createAccount(server));
+  client.socket.pause();
+
+  // Enough to fill the kernel's socket buffers as well as the server's own.
+  await publishEvent(server.services, account.accountId, EVENT, 'x'.repeat(16 * 1024 * 1024));
+  await flushEvents(server, otherClient);
+  client.socket.resume();
+
+  expect(await client.waitForClose()).toBe(TERMINATED_CLOSE_CODE);
 });
 
 describe('a lost LISTEN connection', () => {

@@ -38,10 +38,9 @@ async function attachMessageMedia(services, { reader, draft }) {
 /**
  * Writes a batch of `{reader, draft}` requests in one transaction.
  * Returns, for each one, its message, its Refusal or CHAT_BUSY. A repeated request gives the message
- * that it first made. `lockTimeoutMs` bounds the wait for any lock other than a chat's.
+ * that it first made.
  */
-export const sendMessages = withTransaction(async (services, requests, lockTimeoutMs = 0) => {
-  await services.db.execute(sql`select set_config('lock_timeout', ${lockTimeoutMs}, true)`);
+export const sendMessages = withTransaction(async (services, requests) => {
   const drafts = requests.map(request => request.draft);
   const { chats, busyIds } = await tryLockChats(
     services,

@@ -1,13 +1,42 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { addMilliseconds, SECOND_MS } from '@rifqa/rules';
+import sql from 'sql-template-tag';
+import { withTransaction } from '../../database/database.js';
 import { createGroupCommit } from './groupCommit.js';
 import { CHAT_BUSY, sendMessages } from './sendMessages.js';
 
 export const SEND_TIMEOUT_MS = 5 * SECOND_MS;
-// Below PostgreSQL's `deadlock_timeout`, so that in a deadlock the batch is the one to roll back.
-const BATCH_LOCK_TIMEOUT_MS = 500;
+// Below PostgreSQL's `deadlock_timeout`, so that in a deadlock the send is the one to roll back.
+const LOCK_TIMEOUT_MS = 500;
+const LOCK_TIMEOUT_CODE = '55P03';
 const MIN_RETRY_DELAY_MS = 2;
 const MAX_RETRY_DELAY_MS = 50;
+
+const writeBatch = withTransaction(async (services, requests) => {
+  await services.db.execute(sql`select set_config('lock_timeout', ${LOCK_TIMEOUT_MS}, true)`);
+  return sendMessages(services, requests);
+});
+
+async function writeAlone(services, request) {
+  try {
+    const [result] = await writeBatch(services, [request]);
+    return result;
+  } catch (error) {
+    if (error.code === LOCK_TIMEOUT_CODE) return CHAT_BUSY;
+    throw error;
+  }
+}
+
+async function retryWhileBusy({ clock }, deadline, writeRequest) {
+  let result = await writeRequest();
+  let delayMs = MIN_RETRY_DELAY_MS;
+  while (result === CHAT_BUSY && clock.now() < deadline) {
+    await delay(delayMs);
+    delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS);
+    result = await writeRequest();
+  }
+  return result;
+}
 
 /**
  * Returns a function that sends one `{reader, draft}` request. The requests of one chat are written
@@ -18,26 +47,20 @@ export function createSendQueue(services) {
   const lastSendsByChatId = new Map();
 
   const writeInBatch = createGroupCommit(requests =>
-    sendMessages(services, requests, BATCH_LOCK_TIMEOUT_MS).catch(error => {
+    writeBatch(services, requests).catch(error => {
       logger.warn({ err: error, requestCount: requests.length }, 'Message batch failed');
       throw error;
     }),
   );
 
-  async function writeAlone(request) {
-    const [result] = await sendMessages(services, [request], SEND_TIMEOUT_MS);
-    return result;
-  }
-
-  async function sendWithRetries(request, deadline, retryDelayMs = MIN_RETRY_DELAY_MS) {
-    // Any request can have failed the batch. Repeating one is safe, because sends are idempotent.
-    const result = await writeInBatch(request).catch(() => writeAlone(request));
+  async function sendWithRetries(request, deadline) {
+    const result = await retryWhileBusy(services, deadline, () => writeInBatch(request)).catch(
+      // Any request can have failed the batch. Repeating each is safe, because sends are idempotent.
+      () => retryWhileBusy(services, deadline, () => writeAlone(services, request)),
+    );
+    if (result === CHAT_BUSY) throw new Error(`A send was blocked for ${SEND_TIMEOUT_MS} ms`);
     if (result instanceof Error) throw result;
-    if (result !== CHAT_BUSY) return result;
-
-    if (clock.now() > deadline) throw new Error(`The chat stayed locked for ${SEND_TIMEOUT_MS} ms`);
-    await delay(retryDelayMs);
-    return sendWithRetries(request, deadline, Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS));
+    return result;
   }
 
   return async request => {
