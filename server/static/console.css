@@ -1,6 +1,4 @@
 /* The moderators' console: frame and controls. Builds on the tokens in site.css. */
-@import 'consoleLists.css';
-@import 'consoleReview.css';
 
 :root {
   --hairline: #f0f0f0;
@@ -20,6 +18,9 @@ strong {
 :focus-visible {
   outline: 2px solid var(--plum);
   outline-offset: 2px;
+}
+.card {
+  margin-bottom: 40px;
 }
 .toolbar {
   display: flex;

@@ -106,8 +106,8 @@
   justify-content: center;
 }
 @media (width < 520px) {
-  .time {
-    margin-right: auto;
+  .rows li > :last-child {
+    margin-left: auto;
   }
   .reason,
   .reason + .summary {

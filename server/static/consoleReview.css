@@ -98,7 +98,7 @@
     grid-template-columns: minmax(0, 1fr);
     gap: 4px;
     justify-self: end;
-    max-width: 88%;
+    max-width: min(96%, 520px);
     padding: 10px 14px;
     border-radius: 16px 16px 4px;
     background: var(--page);

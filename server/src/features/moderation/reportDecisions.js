@@ -10,16 +10,8 @@ import { suspendAccount } from './suspensions.js';
 
 const isPublished = profile => Boolean(profile?.ownerAccountId) && !profile.isTakenDown;
 
-/** Each `applyDecision` returns the log entries of what it did. */
+/** In the order of their buttons. Each `applyDecision` returns the log entries of what it did. */
 const ACTIONS = {
-  suspend: {
-    isAvailable: report => Boolean(report.targetAccountId),
-    async applyDecision(services, { targetAccountId }, { reason }) {
-      await suspendAccount(services, targetAccountId, reason);
-      return [{ subjectId: targetAccountId, code: reason }];
-    },
-  },
-
   take_down: {
     isAvailable: ({ reason, profile }) => reason === 'no_consent' && isPublished(profile),
     // The creator gets no email, because it would reveal who reported the profile.
@@ -27,6 +19,14 @@ const ACTIONS = {
       await updateProfile(services, profile.id, { isTakenDown: true, isConfirmed: false });
       await unpublishProfile(services, profile.id);
       return [{ subjectId: profile.id }];
+    },
+  },
+
+  suspend: {
+    isAvailable: report => Boolean(report.targetAccountId),
+    async applyDecision(services, { targetAccountId }, { reason }) {
+      await suspendAccount(services, targetAccountId, reason);
+      return [{ subjectId: targetAccountId, code: reason }];
     },
   },
 
