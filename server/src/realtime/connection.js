@@ -1,5 +1,4 @@
 import { Refusal, SECOND_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
-import { requireAccount } from '../access/accounts.js';
 import { toRefusal } from '../http/errors.js';
 import { parseFrame, sendFrame } from './frames.js';
 
@@ -48,12 +47,11 @@ export function serveConnection(socket, { services, socketHub, handlers }) {
   /** Resolves to the account, unless the socket has closed. */
   async function authenticateSocket(frame) {
     try {
-      const { id, sessionId } = await requireAccount(services, getToken(frame));
+      const account = await socketHub.checkToken(getToken(frame));
       if (socket.readyState !== socket.OPEN) return;
-      if (socketHub.countConnections(id) >= SOCKET_LIMITS.socketsPerAccount) {
+      if (socketHub.countConnections(account.id) >= SOCKET_LIMITS.socketsPerAccount) {
         throw new Refusal('rate_limited');
       }
-      const account = { id, sessionId };
       socketHub.addConnection(socket, account);
       clearTimeout(closeTimer);
       closeTimer = setTimeout(terminateSocket, SOCKET_LIMITS.idleTimeoutMs);

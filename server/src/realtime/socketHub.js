@@ -1,24 +1,20 @@
 import { MINUTE_MS, Refusal, SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { requireAccount } from '../access/accounts.js';
 import { findValidSessionIds, SESSIONS_REVOKED } from '../features/accounts/sessions.js';
 import { recordPresence } from '../features/notices/presence.js';
-import { SOCKET_LIMITS } from './connection.js';
 import { listenForEvents } from './eventChannel.js';
 import { sendFrame } from './frames.js';
 
 /** Holds this process's authenticated sockets and delivers published events to them. */
 export async function startSocketHub(services) {
   const connectionsByAccountId = new Map();
-  // A socket whose token is being checked is not registered yet, so it would miss its revocation.
-  const recentlyRevokedIds = new Set();
+  const pendingChecks = new Set();
 
   const getConnections = (accountIds = [...connectionsByAccountId.keys()]) =>
     accountIds.flatMap(accountId => connectionsByAccountId.get(accountId) ?? []);
 
   function closeSessions(connections, sessionIds) {
-    for (const sessionId of sessionIds) {
-      recentlyRevokedIds.add(sessionId);
-      setTimeout(() => recentlyRevokedIds.delete(sessionId), SOCKET_LIMITS.authTimeoutMs).unref();
-    }
+    for (const check of pendingChecks) check.revokedIds.push(...sessionIds);
     for (const { socket, sessionId } of connections) {
       if (sessionIds.includes(sessionId)) socket.close(SOCKET_CLOSE_CODES.unauthorized);
     }
@@ -57,10 +53,22 @@ export async function startSocketHub(services) {
   return {
     countConnections: accountId => getConnections([accountId]).length,
 
-    /** Throws a Refusal if the socket would miss events or its session has just been revoked. */
+    /** Also refuses a session revoked during the query, when its socket is not yet registered. */
+    async checkToken(token) {
+      const check = { revokedIds: [] };
+      pendingChecks.add(check);
+      try {
+        const { id, sessionId } = await requireAccount(services, token);
+        if (check.revokedIds.includes(sessionId)) throw new Refusal('unauthorized');
+        return { id, sessionId };
+      } finally {
+        pendingChecks.delete(check);
+      }
+    },
+
+    /** Throws a Refusal if the socket would miss events. */
     addConnection(socket, { id: accountId, sessionId }) {
       if (!listener.isListening()) throw new Refusal('server_error');
-      if (recentlyRevokedIds.has(sessionId)) throw new Refusal('unauthorized');
       connectionsByAccountId.set(
         accountId,
         getConnections([accountId]).concat({ socket, sessionId }),

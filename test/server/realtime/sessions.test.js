@@ -1,5 +1,6 @@
-import { SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { DAY_MS, MINUTE_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startSocketHub } from '../../../server/src/realtime/socketHub.js';
 import { createAccount, PASSWORD, signIn } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
@@ -62,4 +63,19 @@ test('a sign-out between the token check and ready closes the socket', async () 
   await expect(connectSocket(server, account)).rejects.toMatchObject({
     code: SOCKET_CLOSE_CODES.unauthorized,
   });
+});
+
+test('the periodic audit closes the socket of an expired session', async () => {
+  const { token } = await createAccount(server);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const socketHub = await startSocketHub(server.services);
+  onTestFinished(() => socketHub.close());
+  const socket = { on: vi.fn(), close: vi.fn() };
+  socketHub.addConnection(socket, await socketHub.checkToken(token));
+
+  server.clock.advance(365 * DAY_MS);
+  vi.advanceTimersByTime(MINUTE_MS);
+
+  await expect.poll(() => socket.close).toHaveBeenCalledWith(SOCKET_CLOSE_CODES.unauthorized);
 });
