@@ -1,5 +1,6 @@
 import { addDays } from '@rifqa/rules';
 import sql from 'sql-template-tag';
+import { suspendAccount } from '../../server/src/features/moderation/suspensions.js';
 
 // Stores and moderators bring these states about in production, and their own suites test how.
 
@@ -8,11 +9,5 @@ export const setPremiumDays = (server, { accountId }, dayCount = 30) =>
     update accounts set premium_until = ${addDays(server.clock.now(), dayCount)}
     where id = ${accountId}`);
 
-export async function markSuspended({ services: { db } }, { accountId }) {
-  await db.execute(
-    sql`update accounts set suspension_reason = 'harassment' where id = ${accountId}`,
-  );
-  await db.execute(
-    sql`update profiles set is_suspended = true where owner_account_id = ${accountId}`,
-  );
-}
+export const markSuspended = (server, { accountId }) =>
+  suspendAccount(server.services, accountId, 'harassment');

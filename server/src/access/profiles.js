@@ -79,10 +79,24 @@ export const requireKnownMember = (services, viewer, memberId) =>
 /** A deleted profile still leads to its last owner, so deleting it avoids no block or report. */
 export const getResponsibleAccountId = profile => profile.ownerAccountId ?? profile.formerAccountId;
 
+/** Locks the accounts behind `profile` and `member`, and returns the member as it is now. */
+export async function lockPairAccounts(services, profile, member) {
+  const accountId = getResponsibleAccountId(member);
+  await lockAccounts(services, [profile.ownerAccountId, accountId]);
+  const currentMember = await requireMember(services, member.id, sql`true`);
+  // A handover can change the member's account while this waits for the lock.
+  return getResponsibleAccountId(currentMember) === accountId
+    ? currentMember
+    : lockPairAccounts(services, profile, currentMember);
+}
+
 /** Locks both accounts, then returns both profiles as they are under the lock. */
 export async function lockProfilePair(services, profile, memberId) {
-  const { ownerAccountId } = await requireVisibleMember(services, profile, memberId);
-  await lockAccounts(services, [profile.ownerAccountId, ownerAccountId]);
+  await lockPairAccounts(
+    services,
+    profile,
+    await requireVisibleMember(services, profile, memberId),
+  );
   const viewer = await lockOwnProfile(services, profile);
   return { viewer, member: await requireVisibleMember(services, viewer, memberId) };
 }

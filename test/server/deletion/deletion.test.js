@@ -1,7 +1,8 @@
-import { SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { addDays, PREMIUM_PLANS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { markSuspended, setPremiumDays } from '../../support/accountStates.js';
+import { createDevReceiptVerifier } from '../../../dev/standins/devReceiptVerifier.js';
+import { markSuspended } from '../../support/accountStates.js';
 import { findTablesContaining } from '../../support/databaseSearch.js';
 import {
   blockMember,
@@ -37,7 +38,7 @@ import { countOutcomes, expectRefusal, startConcurrently } from '../../support/r
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
 
-const server = setUpServer();
+const server = setUpServer({ receiptVerifiers: { dev: createDevReceiptVerifier() } });
 
 describe('after deleting a member who used every feature', () => {
   const ANSWERS = {
@@ -87,7 +88,14 @@ describe('after deleting a member who used every feature', () => {
   async function addAccountActivity() {
     await woman.post('/auth/login', { email: EMAIL, password: PASSWORD, device: DEVICE });
     await woman.post('/auth/password-reset', { email: EMAIL });
-    await setPremiumDays(server, woman);
+    await woman.post('/account/export');
+    const payload = JSON.stringify({
+      transactionId: '1',
+      productId: PREMIUM_PLANS[0].id,
+      accountId: woman.accountId,
+      expiresAt: addDays(server.clock.now(), 30),
+    });
+    await woman.post('/account/receipts', { store: 'dev', payload });
     await woman.put(`${woman.path}/filters`, { ethnicities: [ANSWERS.ethnicity] });
     await sendInterest(woman, await createMan(server), PENDING_MESSAGE);
     await blockMember(woman, await createMan(server));

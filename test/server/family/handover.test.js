@@ -1,4 +1,6 @@
+import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { buildAccountLock, raceBehindLock } from '../../support/lockQueue.js';
 import {
   blockMember,
   createParent,
@@ -186,6 +188,39 @@ describe('blocks', () => {
     await blockMember(recipient, man);
     await handOverProfile(server, parent, recipient.email);
     expect((await getChat(man, chatId)).state).toBe('ended');
+  });
+});
+
+describe('during a handover', () => {
+  async function prepareHandover() {
+    const { parent, link, email } = await offerHandover();
+    await acceptInvitation(link);
+    return { parent, email, man: await createMan(server) };
+  }
+
+  test('a block of the profile binds its new owner', async () => {
+    const { parent, email, man } = await prepareHandover();
+    await raceBehindLock(
+      server,
+      buildAccountLock(parent),
+      () => confirmHandover(parent, email),
+      () => blockMember(man, parent),
+    );
+    await expectRefusal(viewMember(man, parent), 'profile_unavailable');
+  });
+
+  test('a voice note that the creator sends moves with the profile', async () => {
+    const { parent, email, man } = await prepareHandover();
+    const chatId = await startChat(man, parent);
+    const socket = await connectSocket(server, parent);
+    await raceBehindLock(
+      server,
+      sql`lock table messages in share mode`,
+      () => sendVoiceNote(parent, socket, chatId),
+      () => confirmHandover(parent, email),
+    );
+    const { mediaKey } = await socket.takeEvent('message.new');
+    await expectRefusal(parent.get(`/media/${mediaKey}`), 'media_unavailable');
   });
 });
 

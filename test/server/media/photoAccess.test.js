@@ -42,6 +42,7 @@ describe('a blurred member', () => {
 
   test.each([
     ['Profile Detail', () => viewMember(man, woman)],
+    ['Discover', async () => listItems(await createMan(server), 'discover')],
     ['Explore', () => listItems(man, 'explore/likes')],
     ['Interests', () => listItems(man, 'interests/received')],
     ['Chats', () => listItems(man, 'chats')],

@@ -82,7 +82,8 @@ test('an unanswered interest is stored as expired after 30 days', async () => {
 test('an email that has used all its attempts leaves the queue', async () => {
   await server.services.db.execute(sql`
     select graphile_worker.permanently_fail_jobs(array[id])
-    from graphile_worker.add_job('deliverEmail', '{"ciphertext": "undeliverable"}')`);
+    from graphile_worker.add_job('deliverEmail', '{"ciphertext": "undeliverable"}',
+      run_at => now() + interval '1 day')`);
   await sweepExpiredData(server.services);
   expect(await findTablesContaining(server, 'undeliverable')).toEqual([]);
 });

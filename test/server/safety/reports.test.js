@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { createHttpClient } from '../../support/httpClient.js';
+import { buildAccountLock, raceBehindLock } from '../../support/lockQueue.js';
 import {
   blockMember,
   deleteAccount,
@@ -91,6 +92,18 @@ describe('a report from a chat', () => {
     expect((await findReport(man)).evidence.messages).toMatchObject([
       { text: 'Assalamu alaikum.', isFromTarget: true },
     ]);
+  });
+
+  test('is stored when the other member leaves during the request', async () => {
+    const { man, woman, chatId } = await createCouple(server);
+    const outcomes = await raceBehindLock(
+      server,
+      buildAccountLock(man),
+      () => deleteAccount(man),
+      () => reportMember(woman, man, { chatId, alsoBlock: true }),
+    );
+    expect(outcomes).toEqual([{ ok: 1 }, { ok: 1 }]);
+    expect((await findReport(man)).state).toBe('open');
   });
 
   test("cannot name another couple's chat", async () => {

@@ -1,7 +1,7 @@
 import { addDays, LIMITS, Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { lockAccounts } from '../../access/accounts.js';
-import { buildParticipantCondition } from '../../access/chats.js';
+import { buildParticipantCondition, lockChats } from '../../access/chats.js';
 import { buildUnblockedCondition, lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { publishAccountUpdate } from '../../realtime/accountEvents.js';
@@ -64,6 +64,8 @@ export const confirmHandover = withTransaction(async (services, { creator, ownPr
   await requireRecipient(services, ownProfile.id, email);
   const { id: profileId, city } = await lockOwnProfile(services, ownProfile);
   await assertCanOwnProfile(services, recipientId, HANDED_OVER);
+  // Keeps the creator from attaching chat media after the profile's media has moved.
+  await lockChats(services, buildParticipantCondition([profileId]));
 
   await db.execute(sql`update accounts set role = 'member' where id = ${recipientId}`);
   await db.execute(

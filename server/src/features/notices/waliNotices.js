@@ -7,8 +7,7 @@ import { stampActivity } from './presence.js';
 
 const NOTIFIED_WALIS = sql`
   wali_links join accounts
-    on accounts.id = wali_account_id and wali_links.state = 'active' and email_notices
-      and suspension_reason is null`;
+    on accounts.id = wali_account_id and wali_links.state = 'active' and email_notices`;
 
 export async function notifyWalisOfChat(services, ward) {
   const walis = await services.db.queryRows(sql`

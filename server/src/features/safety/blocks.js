@@ -1,8 +1,11 @@
 import { Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
-import { lockAccounts } from '../../access/accounts.js';
 import { buildParticipantCondition, createReader, findChats } from '../../access/chats.js';
-import { getResponsibleAccountId } from '../../access/profiles.js';
+import {
+  getResponsibleAccountId,
+  lockOwnProfile,
+  lockPairAccounts,
+} from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { queryPage } from '../../database/pagination.js';
 import { buildValues } from '../../database/statements.js';
@@ -35,10 +38,12 @@ async function closeSharedInterests(services, ownIds, blockedIds) {
 }
 
 /** Separates every profile of the viewer's account from every profile of the member's. */
-export const blockMember = withTransaction(async (services, viewer, member) => {
+export const blockMember = withTransaction(async (services, ownProfile, knownMember) => {
+  const member = await lockPairAccounts(services, ownProfile, knownMember);
+  const viewer = await lockOwnProfile(services, ownProfile);
   const blockedAccountId = getResponsibleAccountId(member);
   if (!blockedAccountId || blockedAccountId === viewer.ownerAccountId) return;
-  await lockAccounts(services, [viewer.ownerAccountId, blockedAccountId]);
+
   const record = {
     blockerAccountId: viewer.ownerAccountId,
     blockedAccountId,

@@ -48,7 +48,9 @@ export async function reportMember(services, { reader, target, chatId, reason, d
     reporterAccountId: reader.accountId,
     reporterProfileId: reader.profileId,
     targetProfileId: target.id,
-    targetAccountId: getResponsibleAccountId(target),
+    // Null if that account is deleted meanwhile, which must not lose the report.
+    targetAccountId: sql`(
+      select id from accounts where id = ${getResponsibleAccountId(target)} for key share)`,
     reason,
     details,
     evidence,
