@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { createVoiceNote } from '../../support/audio.js';
-import { addWali, createImage, createMan, createWoman, startChat } from '../../support/members.js';
+import { uploadImage } from '../../support/memberActions.js';
+import { addWali, createMan, createWoman, startChat } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectCouple, endChat, listReplies } from './support.js';
 
@@ -13,14 +15,13 @@ beforeAll(async () => {
   wali = await addWali(server, woman);
 });
 
-const uploadImage = async (member, purpose = 'chat_photo') =>
-  member.upload(purpose, await createImage());
+const uploadChatPhoto = member => uploadImage(member, 'chat_photo');
 const uploadVoiceNote = async member => member.upload('voice', await createVoiceNote(7.2));
 const sendPhoto = (mediaKey, targetChatId = chatId) =>
   manSocket.sendMessage(targetChatId, { type: 'photo', mediaKey });
 
 test('a photo is stored with its preview and without a text', async () => {
-  const mediaKey = await uploadImage(man);
+  const mediaKey = await uploadChatPhoto(man);
 
   const message = await manSocket.sendMessage(chatId, { type: 'photo', mediaKey, text: 'Caption' });
 
@@ -41,7 +42,7 @@ test("every reader gets a voice note's waveform and the duration in its file", a
 });
 
 test('the partner and the wali can download sent media', async () => {
-  const { mediaKey } = await sendPhoto(await uploadImage(man));
+  const { mediaKey } = await sendPhoto(await uploadChatPhoto(man));
 
   for (const reader of [woman, wali]) {
     const { url } = await reader.get(`/media/${mediaKey}`);
@@ -51,7 +52,7 @@ test('the partner and the wali can download sent media', async () => {
 });
 
 test('another account cannot download sent media', async () => {
-  const { mediaKey } = await sendPhoto(await uploadImage(man));
+  const { mediaKey } = await sendPhoto(await uploadChatPhoto(man));
   const otherMan = await createMan(server);
 
   expect(await otherMan.send('GET', `/media/${mediaKey}`)).toMatchObject({
@@ -60,7 +61,7 @@ test('another account cannot download sent media', async () => {
 });
 
 test('the partner cannot download an upload before it is sent', async () => {
-  const mediaKey = await uploadImage(man);
+  const mediaKey = await uploadChatPhoto(man);
 
   expect(await woman.send('GET', `/media/${mediaKey}`)).toMatchObject({
     code: 'media_unavailable',
@@ -75,18 +76,22 @@ test('a repeated media message returns the first one', async () => {
 });
 
 test.each([
-  ['photo', "the partner's upload", () => uploadImage(woman)],
+  ['photo', "the partner's upload", () => uploadChatPhoto(woman)],
   ['photo', "the partner's profile photo", () => woman.photoKeys[0]],
   ['photo', 'an unused profile photo', () => uploadImage(man, 'profile_photo')],
   ['photo', 'a selfie', () => uploadImage(man, 'selfie')],
   ['photo', 'a voice note', () => uploadVoiceNote(man)],
-  ['photo', 'a photo already sent', async () => (await sendPhoto(await uploadImage(man))).mediaKey],
-  ['voice', 'a photo', () => uploadImage(man)],
+  [
+    'photo',
+    'a photo already sent',
+    async () => (await sendPhoto(await uploadChatPhoto(man))).mediaKey,
+  ],
+  ['voice', 'a photo', () => uploadChatPhoto(man)],
   ['voice', 'no upload', () => randomUUID()],
 ])('a %s message is refused with the key of %s', async (type, _, getMediaKey) => {
   const send = manSocket.sendMessage(chatId, { type, mediaKey: await getMediaKey() });
 
-  await expect(send).rejects.toMatchObject({ code: 'media_unavailable' });
+  await expectRefusal(send, 'media_unavailable');
 });
 
 test('a refused message leaves no gap in the sequence', async () => {
@@ -101,8 +106,8 @@ test('a refused message leaves no gap in the sequence', async () => {
 test('a send to an ended chat does not use up the upload', async () => {
   const endedChatId = await startChat(man, await createWoman(server));
   await endChat(man, endedChatId);
-  const mediaKey = await uploadImage(man);
-  await expect(sendPhoto(mediaKey, endedChatId)).rejects.toMatchObject({ code: 'chat_ended' });
+  const mediaKey = await uploadChatPhoto(man);
+  await expectRefusal(sendPhoto(mediaKey, endedChatId), 'chat_ended');
 
   expect(await sendPhoto(mediaKey)).toMatchObject({ mediaKey });
 });

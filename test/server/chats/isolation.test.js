@@ -5,6 +5,7 @@ import { createReader } from '../../../server/src/access/chats.js';
 import { createSendQueue, SEND_TIMEOUT_MS } from '../../../server/src/features/chats/sendQueue.js';
 import { createLogger } from '../../../server/src/logger.js';
 import { createImage, createWoman, startChat } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import {
   connectCouple,
@@ -58,7 +59,7 @@ describe('a locked chat', () => {
 
     server.clock.advance(SEND_TIMEOUT_MS);
 
-    await expect(send).rejects.toMatchObject({ code: 'server_error' });
+    await expectRefusal(send, 'server_error');
   });
 });
 
@@ -124,9 +125,7 @@ describe('a write that PostgreSQL rejects', () => {
   });
 
   test('is logged without its text', async () => {
-    await expect(manSocket.sendText(chatId, REJECTED_TEXT)).rejects.toMatchObject({
-      code: 'server_error',
-    });
+    await expectRefusal(manSocket.sendText(chatId, REJECTED_TEXT), 'server_error');
 
     expect(logLines.join()).toContain('messages_text_check');
     expect(logLines.join()).not.toContain(REJECTED_TEXT);

@@ -1,9 +1,19 @@
 import { describe, expect, test } from 'vitest';
+import { markSuspended } from '../../support/accountStates.js';
+import {
+  blockMember,
+  createParent,
+  deleteProfile,
+  handOverProfile,
+  removeBlocks,
+  revokeWali,
+  setVisibility,
+} from '../../support/memberActions.js';
 import { addWali, createCouple, createMan, startChat } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
 import {
-  blockMember,
   connectCouple,
   endChat,
   flushEvents,
@@ -13,8 +23,6 @@ import {
   getMessagePage,
   listEvents,
   listReplies,
-  revokeWali,
-  suspendProfile,
 } from './support.js';
 
 const server = setUpServer();
@@ -60,15 +68,13 @@ describe('ending', () => {
     const { woman, chatId } = await createCouple(server);
     const ending = endChat(await addWali(server, woman), chatId, { closingNote: 'not_ready' });
 
-    await expect(ending).rejects.toMatchObject({ code: 'wali_read_only' });
+    await expectRefusal(ending, 'wali_read_only');
   });
 
   test('by another account is refused', async () => {
     const { chatId } = await createCouple(server);
 
-    await expect(endChat(await createMan(server), chatId)).rejects.toMatchObject({
-      code: 'chat_unavailable',
-    });
+    await expectRefusal(endChat(await createMan(server), chatId), 'chat_unavailable');
   });
 
   test('during sends stores exactly the acknowledged messages', async () => {
@@ -87,7 +93,7 @@ describe('ending', () => {
 describe('a change to a member', () => {
   test('a pause leaves the chat open', async () => {
     const { man, woman, chatId, manSocket } = await connectCouple(server);
-    await woman.patch(`${woman.path}/visibility`, { isPaused: true });
+    await setVisibility(woman, { isPaused: true });
 
     const lastMessage = await manSocket.sendText(chatId, 'Salam');
 
@@ -100,7 +106,7 @@ describe('a change to a member', () => {
   test('a suspension freezes the chat', async () => {
     const { man, woman, chatId, manSocket, womanSocket } = await connectCouple(server);
 
-    await suspendProfile(server, man);
+    await markSuspended(server, man);
 
     expect(await getChat(woman, chatId)).toMatchObject({ state: 'active', isFrozen: true });
     await expectSendRefusal(manSocket, chatId, 'chat_frozen');
@@ -125,18 +131,30 @@ describe('a change to a member', () => {
   test('unblocking does not reopen the chat', async () => {
     const { man, woman, chatId, manSocket } = await connectCouple(server);
     await blockMember(woman, man);
-    const { items } = await woman.get('/account/blocks');
 
-    await woman.delete(`/account/blocks/${items[0].id}`);
+    await removeBlocks(woman);
 
     await expectSendRefusal(manSocket, chatId, 'chat_ended');
+  });
+
+  test("a handover cuts the creator's open socket from the chat", async () => {
+    const [man, parent] = await Promise.all([createMan(server), createParent(server)]);
+    const chatId = await startChat(man, parent);
+    const parentSocket = await connectSocket(server, parent);
+
+    const daughterSocket = await connectSocket(server, await handOverProfile(server, parent));
+    await daughterSocket.sendText(chatId, 'Salam');
+
+    await flushEvents(server, parentSocket);
+    expect(listEvents(parentSocket, 'message.new')).toEqual([]);
+    await expectSendRefusal(parentSocket, chatId, 'chat_unavailable');
   });
 
   test('a deletion leaves the texts and nothing of the profile', async () => {
     const { man, woman, chatId, manSocket } = await connectCouple(server);
     const message = await manSocket.sendText(chatId, 'Salam');
 
-    await man.delete(man.path, { reason: 'taking_break' });
+    await deleteProfile(man);
 
     const { partner } = await getChat(woman, chatId);
     expect(partner).toEqual({ id: man.profileId, isAvailable: false, hasLeft: true });
@@ -194,11 +212,11 @@ describe('supervision', () => {
     const wali = await addWali(server, woman);
     const waliSocket = await connectSocket(server, wali);
 
-    await revokeWali(woman);
+    await revokeWali(woman, wali.email);
     await manSocket.sendText(chatId, 'Salam');
 
     await flushEvents(server, waliSocket);
     expect(listEvents(waliSocket, 'message.new')).toEqual([]);
-    await expect(getMessagePage(wali, chatId)).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(getMessagePage(wali, chatId), 'chat_unavailable');
   });
 });

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { blockMember, deleteProfile, getMemberPath } from '../../support/memberActions.js';
 import { addWali, createCouple, createMan, startChat } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
-import { blockMember, connectCouple, endChat, getChat, getChatPath } from './support.js';
+import { connectCouple, endChat, getChat, getChatPath } from './support.js';
 
 const server = setUpServer();
 
@@ -11,8 +13,7 @@ const setReveal = (member, chatId, isRevealed) =>
 const getPartnerPhoto = async (member, chatId) => (await getChat(member, chatId)).partner.photo;
 
 const getProfilePhoto = async (viewer, member, query) =>
-  (await viewer.get(`${viewer.path}/members/${member.profileId}?${new URLSearchParams(query)}`))
-    .photo;
+  (await viewer.get(`${getMemberPath(viewer, member)}?${new URLSearchParams(query)}`)).photo;
 
 async function createRevealedCouple() {
   const couple = await createCouple(server);
@@ -77,7 +78,7 @@ test.each([
   ['hiding', ({ woman, chatId }) => setReveal(woman, chatId, false)],
   ['ending the chat', ({ man, chatId }) => endChat(man, chatId)],
   ['blocking', ({ woman, man }) => blockMember(woman, man)],
-  ['deleting her profile', ({ woman }) => woman.delete(woman.path, { reason: 'taking_break' })],
+  ['deleting her profile', ({ woman }) => deleteProfile(woman)],
 ])('%s takes back the reveal and its signed URLs', async (_, takeBackReveal) => {
   const couple = await createRevealedCouple();
   const { man, chatId } = couple;
@@ -92,7 +93,7 @@ test.each([
 test('the man cannot set the reveal', async () => {
   const { man, chatId } = await createCouple(server);
 
-  await expect(setReveal(man, chatId, true)).rejects.toMatchObject({ code: 'women_only' });
+  await expectRefusal(setReveal(man, chatId, true), 'women_only');
 });
 
 test('a wali cannot set the reveal', async () => {
@@ -101,12 +102,12 @@ test('a wali cannot set the reveal', async () => {
 
   const reveal = setReveal({ ...wali, path: woman.path }, chatId, true);
 
-  await expect(reveal).rejects.toMatchObject({ code: 'profile_not_owned' });
+  await expectRefusal(reveal, 'profile_not_owned');
 });
 
 test('an ended chat cannot be revealed', async () => {
   const { woman, chatId } = await createCouple(server);
   await endChat(woman, chatId);
 
-  await expect(setReveal(woman, chatId, true)).rejects.toMatchObject({ code: 'chat_ended' });
+  await expectRefusal(setReveal(woman, chatId, true), 'chat_ended');
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, LIMITS } from '@rifqa/rules';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { addProfile, addWali, createMan, createWoman, startChat } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
 import { connectCouple, endChat, generateTexts, listReplies, sendTexts } from './support.js';
@@ -150,34 +151,32 @@ describe('refusals', () => {
 
   test("a member cannot send as the partner's profile", async () => {
     const send = sendDraft(couple.manSocket, { profileId: couple.woman.profileId });
-    await expect(send).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(send, 'chat_unavailable');
   });
 
   test("another account cannot send as a member's profile", async () => {
     const socket = await connectSocket(server, await createMan(server));
     const send = sendDraft(socket, { profileId: couple.man.profileId });
-    await expect(send).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(send, 'chat_unavailable');
   });
 
   test('another account cannot fetch a message by repeating its clientId', async () => {
     const { clientId } = await sendDraft(couple.manSocket);
     const socket = await connectSocket(server, await createMan(server));
     const send = sendDraft(socket, { clientId, profileId: couple.man.profileId });
-    await expect(send).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(send, 'chat_unavailable');
   });
 
   test("an account's other profile cannot send", async () => {
     const { profileId } = await addProfile(couple.man, { createdFor: 'son' });
     const send = sendDraft(couple.manSocket, { profileId });
-    await expect(send).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(send, 'chat_unavailable');
   });
 
   test('a wali cannot send, as himself or as his ward', async () => {
     const socket = await connectSocket(server, await addWali(server, couple.woman));
     for (const profileId of [undefined, couple.woman.profileId]) {
-      await expect(sendDraft(socket, { profileId })).rejects.toMatchObject({
-        code: 'wali_read_only',
-      });
+      await expectRefusal(sendDraft(socket, { profileId }), 'wali_read_only');
     }
   });
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addWali } from '../../support/members.js';
+import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
 import { connectCouple, endChat, flushEvents, getChat, listEvents, sendTexts } from './support.js';
@@ -68,9 +69,7 @@ describe("a member's read mark", () => {
   test('cannot be set by the partner', async () => {
     const { woman, chatId, manSocket } = await connectCouple(server);
 
-    await expect(markRead(manSocket, woman, chatId)).rejects.toMatchObject({
-      code: 'chat_unavailable',
-    });
+    await expectRefusal(markRead(manSocket, woman, chatId), 'chat_unavailable');
   });
 });
 
@@ -103,7 +102,7 @@ describe("a wali's read mark", () => {
 
     const mark = markRead(waliSocket, { profileId: wali.accountId }, chatId);
 
-    await expect(mark).rejects.toMatchObject({ code: 'chat_unavailable' });
+    await expectRefusal(mark, 'chat_unavailable');
   });
 });
 
@@ -126,17 +125,13 @@ describe('typing', () => {
   test('is refused from a wali', async () => {
     const { wali, chatId, waliSocket } = await connectSupervisedCouple();
 
-    await expect(signalTyping(waliSocket, wali, chatId)).rejects.toMatchObject({
-      code: 'wali_read_only',
-    });
+    await expectRefusal(signalTyping(waliSocket, wali, chatId), 'wali_read_only');
   });
 
   test('is refused in an ended chat', async () => {
     const { man, woman, chatId, manSocket } = await connectCouple(server);
     await endChat(woman, chatId);
 
-    await expect(signalTyping(manSocket, man, chatId)).rejects.toMatchObject({
-      code: 'chat_ended',
-    });
+    await expectRefusal(signalTyping(manSocket, man, chatId), 'chat_ended');
   });
 });

@@ -31,17 +31,6 @@ export const getMessagePage = (client, chatId, query) =>
 export const listReplies = async (client, chatId) =>
   (await getMessagePage(client, chatId)).items.filter(message => message.sequence > 1);
 
-export const blockMember = (member, other) =>
-  member.put(`${member.path}/members/${other.profileId}/block`);
-
-export async function revokeWali(ward) {
-  const { items } = await ward.get(`${ward.path}/walis`);
-  await ward.delete(`${ward.path}/walis/${items[0].id}`);
-}
-
-export const suspendProfile = (server, { profileId }) =>
-  server.services.db.execute(sql`update profiles set is_suspended = true where id = ${profileId}`);
-
 export const generateTexts = count => Array.from({ length: count }, (_, index) => `Text ${index}`);
 
 export const sendTexts = (socket, chatId, texts) =>
