@@ -55,8 +55,6 @@ export const SPOKEN_LANGUAGES = [
   'tr', 'tt', 'ug', 'ur', 'uz', 'wo', 'yo', 'zh',
 ];
 
-export const MEDIA_PURPOSES = ['profile_photo', 'chat_photo', 'voice', 'selfie'];
-
 export const EXPLORE_LISTS = ['likes', 'visits', 'interests'];
 
 const SUNNI_MADHHABS = ['hanafi', 'maliki', 'shafii', 'hanbali'];

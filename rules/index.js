@@ -5,6 +5,7 @@ export * from './distance.js';
 export * from './errors.js';
 export * from './languages.js';
 export * from './limits.js';
+export * from './media.js';
 export * from './premium.js';
 export * from './socket.js';
 export * from './text.js';

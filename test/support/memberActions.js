@@ -1,4 +1,4 @@
-import { createVoiceNote } from './audio.js';
+import { createVoiceNote } from '../../dev/seed/voiceNote.js';
 import { createHttpClient } from './httpClient.js';
 import { createImage, createWoman, generateEmail, PASSWORD, signIn } from './members.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { createVoiceNote } from '../../support/audio.js';
+import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
 import { uploadImage } from '../../support/memberActions.js';
 import { addWali, createMan, createWoman, startChat } from '../../support/members.js';
 import { expectRefusal } from '../../support/refusals.js';

@@ -7,7 +7,7 @@ import { expect, test, vi } from 'vitest';
 import { createArchiveStream } from '../../../server/src/features/export/archive.js';
 import { suspendAccount } from '../../../server/src/features/moderation/suspensions.js';
 import { RATE_LIMITS } from '../../../server/src/security/rateLimits.js';
-import { createVoiceNote } from '../../support/audio.js';
+import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import {
   createAccount,

@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createVoiceNote } from '../../support/audio.js';
+import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
 import { openUrl } from '../../support/memberActions.js';
 import { createCouple, createImage } from '../../support/members.js';
 import { expectRefusal } from '../../support/refusals.js';

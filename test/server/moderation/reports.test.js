@@ -1,7 +1,7 @@
 import { DAY_MS, LIMITS } from '@rifqa/rules';
 import { describe, expect, test } from 'vitest';
 import { sweepExpiredData } from '../../../server/src/jobs/sweep.js';
-import { createVoiceNote } from '../../support/audio.js';
+import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
 import {
   createCouple,
   createImage,

@@ -1,4 +1,4 @@
-import { Refusal } from '@rifqa/rules';
+import { MEDIA_PURPOSES_BY_MESSAGE_TYPE, Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { assertIsMember, assertIsOpen, tryLockChats } from '../../access/chats.js';
 import { withTransaction } from '../../database/database.js';
@@ -7,8 +7,6 @@ import { createNextMessage, insertMessages, MESSAGE_JSON } from './messages.js';
 
 /** The result of a request that was skipped because another transaction has locked its chat. */
 export const CHAT_BUSY = Symbol('CHAT_BUSY');
-
-const MEDIA_PURPOSES_BY_TYPE = { photo: 'chat_photo', voice: 'voice' };
 
 const getIdempotencyKey = ({ chatId, senderProfileId, clientId }) =>
   `${chatId} ${senderProfileId} ${clientId}`;
@@ -26,7 +24,7 @@ async function findStoredMessages({ db }, drafts) {
 async function attachMessageMedia(services, { reader, draft }) {
   const [media] = await attachMedia(services, [draft.mediaKey], {
     accountId: reader.accountId,
-    purpose: MEDIA_PURPOSES_BY_TYPE[draft.type],
+    purpose: MEDIA_PURPOSES_BY_MESSAGE_TYPE[draft.type],
     profileId: reader.profileId,
     chatId: draft.chatId,
   });

@@ -6,7 +6,13 @@ import { buildValues } from '../../database/statements.js';
 import { publishEvent } from '../../realtime/eventChannel.js';
 import { openChat } from '../chats/lifecycle.js';
 import { getAllowance } from './allowance.js';
-import { closeInterests, expireInterests, selectWaitEnd } from './states.js';
+import {
+  closeInterests,
+  expireInterests,
+  INTEREST_WITH_OWNERS,
+  publishInterestUpdates,
+  selectWaitEnd,
+} from './states.js';
 
 const buildPairCondition = (viewer, member) =>
   sql`(from_profile_id, to_profile_id) in ((${viewer.id}, ${member.id}), (${member.id}, ${viewer.id}))`;
@@ -64,8 +70,11 @@ export const sendInterest = withTransaction(async (services, profile, { toProfil
     createdAt: clock.now(),
     expiresAt: addDays(clock.now(), LIMITS.interestLifetimeDays),
   };
-  const { id } = await db.queryRow(sql`insert into interests ${buildValues(record)} returning id`);
+  const interest = await db.queryRow(sql`
+    insert into interests ${buildValues(record)} returning ${INTEREST_WITH_OWNERS}`);
+  const { id } = interest;
   if (isMutual) return { id, chatId: await acceptPair(services, { viewer, member }) };
+  await publishInterestUpdates(services, [interest]);
   await notifyMember(services, 'interest.new', { viewer, member, interestId: id });
   return { id, chatId: null };
 });

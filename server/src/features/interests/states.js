@@ -19,22 +19,48 @@ export const selectWaitEnd = (sender, toProfileId, now) => sql`
     and ${sender.ownerAccountId} in (from_account_id, sender.owner_account_id, sender.former_account_id)
     and state in ('declined', 'withdrawn') and resolved_at > ${addDays(now, -LIMITS.interestWaitDays)}`;
 
+/** Returned by a statement that writes interests, for `publishInterestUpdates`. */
+export const INTEREST_WITH_OWNERS = sql`*,
+  (select owner_account_id from profiles where id = from_profile_id) as sender_account_id,
+  (select owner_account_id from profiles where id = to_profile_id) as recipient_account_id`;
+
+function buildUpdate({ id, state }, { accountId, profileId, memberId, pendingStatus }) {
+  const interestStatus = { pending: pendingStatus, accepted: 'accepted' }[state] ?? null;
+  const data = { interestId: id, profileId, memberId, interestStatus };
+  return { accountIds: [accountId], event: 'interest.updated', data };
+}
+
+/** Tells each side what the other's card should now say. */
+export const publishInterestUpdates = (services, interests) =>
+  publishEvents(
+    services,
+    interests.flatMap(interest => {
+      const { senderAccountId, recipientAccountId, fromProfileId, toProfileId } = interest;
+      return [
+        buildUpdate(interest, {
+          accountId: senderAccountId,
+          profileId: fromProfileId,
+          memberId: toProfileId,
+          pendingStatus: 'sent',
+        }),
+        buildUpdate(interest, {
+          accountId: recipientAccountId,
+          profileId: toProfileId,
+          memberId: fromProfileId,
+          pendingStatus: 'received',
+        }),
+      ];
+    }),
+  );
+
 /** Moves the pending interests that match `condition` to `state`, and tells both sides. */
 export async function closeInterests(services, condition, state) {
   await expireInterests(services, condition);
   const interests = await services.db.queryRows(sql`
     update interests set state = ${state}, resolved_at = ${services.clock.now()}
     where state = 'pending' and ${condition}
-    returning *, array(select owner_account_id from profiles
-      where id in (from_profile_id, to_profile_id)) as account_ids`);
-  await publishEvents(
-    services,
-    interests.map(({ id, accountIds }) => ({
-      accountIds,
-      event: 'interest.updated',
-      data: { interestId: id },
-    })),
-  );
+    returning ${INTEREST_WITH_OWNERS}`);
+  await publishInterestUpdates(services, interests);
   return interests;
 }
 

@@ -1,11 +1,16 @@
 import multipart from '@fastify/multipart';
 import { LIMITS, MEDIA_PURPOSES, Refusal } from '@rifqa/rules';
+import { object, string } from 'yup';
 import { requireViewableMedia } from '../../access/media.js';
 import { PUBLIC } from '../../http/authorize.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
 import { sendBytes } from './sendBytes.js';
 import { createUrlSigner, decodeUrlToken } from './signedUrls.js';
 import { storeUpload } from './uploads.js';
+
+const renditionSchema = object({
+  rendition: string().oneOf(['full', 'card', 'thumbnail', 'blurred']).default('full'),
+});
 
 async function readUpload(request) {
   try {
@@ -31,11 +36,15 @@ export async function registerMediaRoutes(app, { services }) {
     return { key: await storeUpload(services, { ownerAccountId: account.id, purpose, bytes }) };
   });
 
-  app.get('/media/:key', async ({ account, params }) => {
-    const grant = { key: params.key, accountId: account.id };
-    const { isClear } = await requireViewableMedia(services, grant);
-    return { url: createUrlSigner(services, grant)(isClear ? 'full' : 'blurred') };
-  });
+  app.get(
+    '/media/:key',
+    { schema: { querystring: renditionSchema } },
+    async ({ account, params, query }) => {
+      const grant = { key: params.key, accountId: account.id };
+      const { isClear } = await requireViewableMedia(services, grant);
+      return { url: createUrlSigner(services, grant)(isClear ? query.rendition : 'blurred') };
+    },
+  );
 
   app.get('/files/:token/:rendition(^[a-z]+$)', PUBLIC, async ({ params }, reply) => {
     const grant = decodeUrlToken(services, params.token);

@@ -1,4 +1,4 @@
-import { LIMITS, Refusal } from '@rifqa/rules';
+import { LIMITS, Refusal, toVoiceSeconds } from '@rifqa/rules';
 import { parseBuffer } from 'music-metadata';
 
 // A recorder that is stopped at the limit writes a few more frames.
@@ -21,6 +21,6 @@ export async function processVoiceNote(bytes) {
   if (format.duration > LIMITS.voiceSeconds + DURATION_TOLERANCE_SECONDS) {
     throw new Refusal('voice_too_long');
   }
-  const durationSec = Math.min(LIMITS.voiceSeconds, Math.max(1, Math.round(format.duration)));
+  const durationSec = toVoiceSeconds(format.duration);
   return { contentType, durationSec, renditions: { full: bytes } };
 }
