@@ -6,7 +6,7 @@ import {
   decodePopulation,
   getBucketKey,
 } from './cityFormat';
-import { foldName } from './foldName';
+import { foldName } from '../../i18n/foldName';
 
 const MAX_RESULTS = 20;
 const COMMA = /[,،]/;

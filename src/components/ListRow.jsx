@@ -1,0 +1,105 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { colors, radii, spacing, SPRING } from '../theme';
+import { getDirectionSign } from './direction';
+import { Icon, IconTile } from './Icon';
+import { Card, Column, Divider, Flex } from './layout';
+import { Heading, Text } from './Text';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+const THUMB_STYLE = { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.surface };
+
+const Frame = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: 56px;
+  padding: 10px 0;
+`;
+
+const Value = styled(Text)`
+  max-width: 40%;
+`;
+
+/** `accessory` replaces the chevron. Without `onPress` the row is not a control. */
+export function ListRow({ icon, label, description, value, isDanger, accessory, ...props }) {
+  return (
+    <Frame as={props.onPress ? undefined : View} {...props}>
+      {typeof icon === 'string' ? <IconTile name={icon} /> : icon}
+      <Flex>
+        <Text weight="semibold" color={isDanger ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {description && (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Flex>
+      {Boolean(value) && (
+        <Value variant="small" color="textMuted" align="right">
+          {value}
+        </Value>
+      )}
+      {accessory ?? (props.onPress && <Icon name="chevron-forward" size={18} color="inactive" />)}
+    </Frame>
+  );
+}
+
+const Track = styled.View`
+  width: 48px;
+  padding: 3px;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ $isOn }) => ($isOn ? colors.rose : colors.inactive)};
+`;
+
+export function SwitchRow({ isOn, onChange, ...props }) {
+  const offset = isOn ? THUMB_TRAVEL * getDirectionSign() : 0;
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(offset, SPRING) }],
+  }));
+  const track = (
+    <Track $isOn={isOn}>
+      <Animated.View style={[THUMB_STYLE, position]} />
+    </Track>
+  );
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={isOn}
+      accessory={track}
+      onPress={() => onChange(!isOn)}
+      {...props}
+    />
+  );
+}
+
+const SectionCard = styled(Card)`
+  gap: 0;
+  padding: 0 ${spacing.md}px;
+`;
+
+const SectionTitle = styled(Heading)`
+  padding: 0 ${spacing.xs}px;
+`;
+
+export const ListSection = ({ title, children }) => (
+  <Column>
+    {title && (
+      <SectionTitle variant="small" color="textMuted">
+        {title}
+      </SectionTitle>
+    )}
+    <SectionCard>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </SectionCard>
+  </Column>
+);

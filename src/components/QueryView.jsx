@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { useLocale } from '../i18n/useLocale';
+import { colors, radii, spacing } from '../theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+const Block = styled.View`
+  height: ${({ $height }) => $height}px;
+  border-radius: ${radii.card}px;
+  background-color: ${colors.border};
+`;
+
+export function Skeleton({ height, count = 3 }) {
+  const { t } = useLocale();
+  const opacity = useSharedValue(0.9);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true));
+  }, [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[{ gap: spacing.md }, pulse]}
+    >
+      {Array.from({ length: count }, (_, index) => (
+        <Block key={index} $height={height} />
+      ))}
+    </Animated.View>
+  );
+}
+
+export function LoadError({ error, onRetry }) {
+  const { t, formatError } = useLocale();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.loadFailed')}
+      message={formatError(error)}
+    >
+      <Button variant="soft" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** Renders `children(data)`, or the loading or error state of `query`. */
+export function QueryView({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? (
+    <LoadError error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Skeleton height={88} />
+  );
+}

@@ -1,0 +1,79 @@
+import { getTextDirection } from '@rifqa/rules';
+import { Text as NativeText, TextInput as NativeTextInput } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { colors, TEXT_VARIANTS } from '../theme';
+import { getLayoutDirection } from './direction';
+
+const MAX_FONT_SCALE = 2;
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+function useFont(variant, weight) {
+  const { fonts, lineSpacing, textScale } = useTheme();
+  const fontSize = Math.round(TEXT_VARIANTS[variant].size * textScale);
+  const fontFamily = fonts[weight ?? TEXT_VARIANTS[variant].weight];
+  return { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * lineSpacing) };
+}
+
+/** `color` names a theme colour. React Native mirrors `align` in a right-to-left layout. */
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align = 'left',
+  style,
+  ...props
+}) {
+  const textStyle = {
+    ...useFont(variant, weight),
+    flexShrink: 1,
+    color: colors[color],
+    textAlign: align,
+    writingDirection: getLayoutDirection(),
+  };
+  return (
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...props} />
+  );
+}
+
+export const Heading = props => <Text role="heading" weight="bold" {...props} />;
+
+/** Text that a member wrote, laid out in its own direction whatever the interface's is. */
+export function UserText({ children, ...props }) {
+  const direction = getTextDirection(children);
+  return (
+    <Text
+      align={direction === getLayoutDirection() ? 'left' : 'right'}
+      style={{ writingDirection: direction }}
+      {...props}
+    >
+      {/* Android has no writingDirection and follows the first strong character. */}
+      {direction === 'rtl' ? RIGHT_TO_LEFT_MARK + children : children}
+    </Text>
+  );
+}
+
+export function TextInput({ value, style, ...props }) {
+  // A line height misplaces the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = useFont('body');
+  const direction = value ? getTextDirection(value) : getLayoutDirection();
+  const inputStyle = {
+    fontFamily,
+    fontSize,
+    minWidth: 0,
+    color: colors.text,
+    // Unlike a Text's, an input's alignment is not mirrored.
+    textAlign: direction === 'rtl' ? 'right' : 'left',
+    writingDirection: direction,
+  };
+  return (
+    <NativeTextInput
+      value={value}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.softRose}
+      cursorColor={colors.deepRose}
+      style={[inputStyle, style]}
+      {...props}
+    />
+  );
+}

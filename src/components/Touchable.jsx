@@ -1,0 +1,13 @@
+import { Pressable } from 'react-native';
+
+const PRESSED_STYLE = { opacity: 0.72, transform: [{ scale: 0.985 }] };
+
+/** The base of every control: it has a role and shows that it is pressed. */
+export const Touchable = ({ style, onPress, ...props }) => (
+  <Pressable
+    role="button"
+    style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+    onPress={onPress && (() => onPress())}
+    {...props}
+  />
+);

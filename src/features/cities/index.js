@@ -1,0 +1,2 @@
+export { CityField } from './CityField';
+export { searchCities } from './searchCities';

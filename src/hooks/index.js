@@ -1,0 +1,10 @@
+export { useLocale } from '../i18n/useLocale';
+export { usePlatform } from '../platform/PlatformContext';
+export { useServices } from '../services/ServicesContext';
+export { useAction } from './useAction';
+export { useApiList, useApiQuery } from './useApiQuery';
+export { useBackButton } from './useBackButton';
+export { useIsForeground } from './useIsForeground';
+export { useIsOnline } from './useIsOnline';
+export { useSchemaForm } from './useSchemaForm';
+export { useSheet } from './useSheet';
