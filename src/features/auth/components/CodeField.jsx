@@ -1,0 +1,69 @@
+import { extractDigits, LIMITS } from '@rifqa/rules';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
+import {
+  Center,
+  Column,
+  FieldError,
+  getLeftToRightRow,
+  Row,
+  Text,
+  TextInput,
+} from '../../../components';
+import { useLocale } from '../../../hooks';
+import { colors, radii } from '../../../theme';
+
+// iOS sends no touches to a view whose opacity is 0.01 or less.
+const HIDDEN_INPUT_STYLE = [StyleSheet.absoluteFill, { opacity: 0.02, color: colors.transparent }];
+
+const Square = styled(Center)`
+  flex: 1;
+  min-height: 58px;
+  border-radius: ${radii.button}px;
+  border-width: 1px;
+  border-color: ${({ $isReached }) => ($isReached ? colors.deepRose : colors.border)};
+  background-color: ${({ $isFilled }) => ($isFilled ? colors.deepRose : colors.surface)};
+`;
+
+/** One input behind six squares, so that pasting and autofill work. */
+export function CodeField({ control, onComplete }) {
+  const { t } = useLocale();
+  const { field, fieldState } = useController({ control, name: 'code' });
+
+  function changeCode(text) {
+    const code = extractDigits(text).slice(0, LIMITS.codeLength);
+    field.onChange(code);
+    if (code.length === LIMITS.codeLength && code !== field.value) onComplete();
+  }
+
+  return (
+    <Column>
+      <View>
+        <Row aria-hidden style={getLeftToRightRow()}>
+          {Array.from({ length: LIMITS.codeLength }, (_, index) => (
+            <Square
+              key={index}
+              $isFilled={index < field.value.length}
+              $isReached={index <= field.value.length}
+            >
+              <Text variant="heading" color="onColor">
+                {field.value[index]}
+              </Text>
+            </Square>
+          ))}
+        </Row>
+        <TextInput
+          caretHidden
+          aria-label={t('verifyEmail.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={field.value}
+          style={HIDDEN_INPUT_STYLE}
+          onChangeText={changeCode}
+        />
+      </View>
+      <FieldError error={fieldState.error} />
+    </Column>
+  );
+}

@@ -1,0 +1,12 @@
+export { LanguageSheet, useLanguageOptions } from './components/LanguageSheet';
+export { InvitationFields } from './components/InvitationFields';
+export { LegalLinks } from './components/LegalLinks';
+export { createLanguagePreference } from './store/languagePreference';
+export { createSession } from './store/session';
+export {
+  getProfilePath,
+  useAccount,
+  useActiveProfile,
+  useOpenPage,
+  usePreferenceAction,
+} from './useAccount';

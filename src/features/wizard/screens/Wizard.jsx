@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  Flex,
+  IconButton,
+  Notice,
+  ProgressBar,
+  ScreenHeader,
+  ScrollScreen,
+  SubmitButton,
+  Text,
+  TitleBlock,
+} from '../../../components';
+import { useBackButton, useLocale } from '../../../hooks';
+import { STEPS } from '../steps';
+import { useWizard } from '../useWizard';
+
+const LONG_STEP_NAMES = ['basics', 'marriage', 'about'];
+
+function ContinueAction({ form, stepName }) {
+  const { t } = useLocale();
+  if (stepName === 'preview')
+    return <SubmitButton form={form} variant="gradient" label={t('wizard.publish')} />;
+  // On a long step, the field with the error can be out of view.
+  const hasHiddenErrors =
+    LONG_STEP_NAMES.includes(stepName) && Object.keys(form.formState.errors).length > 0;
+  return (
+    <>
+      {hasHiddenErrors && <Notice icon="alert-circle-outline" message={t('common.checkAnswers')} />}
+      <SubmitButton form={form} label={t('common.continue')} />
+    </>
+  );
+}
+
+export function Wizard({ navigation }) {
+  const { t } = useLocale();
+  const { form, subject, stepName, stepNumber, stepCount, moveBy } = useWizard();
+  const { Content, Actions = ContinueAction } = STEPS[stepName];
+  const isFirstStep = stepNumber === 1;
+  const goBack = isFirstStep ? navigation.goBack : () => moveBy(-1);
+  useBackButton(goBack, useIsFocused() && !isFirstStep);
+
+  const stepProps = { form, control: form.control, subject, stepName, onNext: () => moveBy(1) };
+  const values = stepName === 'gender' ? { context: form.getValues('createdFor') } : subject;
+  const position = t('wizard.position', { number: stepNumber || stepCount, total: stepCount });
+  // An account's first wizard has no screen behind it, so its first step leads to Settings.
+  const settingsButton = isFirstStep && !navigation.canGoBack() && (
+    <IconButton
+      icon="settings-outline"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+
+  const header = (
+    <ScreenHeader leading={settingsButton} onBack={goBack}>
+      <Flex>
+        <ProgressBar fraction={(stepNumber || stepCount) / stepCount} label={position} />
+      </Flex>
+      {stepNumber > 0 && (
+        <Text variant="small" color="textMuted">
+          {position}
+        </Text>
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <ScrollScreen scrollKey={stepName} header={header} footer={<Actions {...stepProps} />}>
+      <TitleBlock
+        title={t(`wizard.${stepName}.title`, values)}
+        subtitle={t(`wizard.${stepName}.subtitle`, values)}
+      />
+      <Content {...stepProps} />
+    </ScrollScreen>
+  );
+}
