@@ -1,0 +1,49 @@
+import styled from 'styled-components/native';
+import { CountBadge, Flex, Heading, IconButton, Row, Text } from '../../../components';
+import { useLocale } from '../../../hooks';
+import { colors, spacing } from '../../../theme';
+import { ProfileSwitchButton } from '../../family';
+import { useAccount, useActiveProfile } from '../../session';
+import { countActiveFilters, toDistance } from '../activeFilters';
+
+const Bar = styled(Row)`
+  padding: ${spacing.sm}px ${spacing.md}px ${spacing.xs}px;
+`;
+
+export function DiscoverHeader({ filters, onOpenFilters }) {
+  const { t, formatDistance, formatFacts } = useLocale();
+  const { units, isPremium } = useAccount();
+  const { context, firstName, city } = useActiveProfile();
+  const count = filters ? countActiveFilters(filters, isPremium) : 0;
+  const area = filters?.maxKm
+    ? t('discover.within', {
+        city: city.name,
+        distance: formatDistance(toDistance(filters.maxKm, units)),
+      })
+    : t('discover.anywhere', { city: city.name });
+
+  return (
+    <Bar>
+      <ProfileSwitchButton />
+      <Flex>
+        <Heading variant="heading" align="center">
+          {t('tabs.Discover')}
+        </Heading>
+        <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+          {formatFacts([
+            context && t('family.forName', { name: firstName }),
+            filters ? area : city.name,
+          ])}
+        </Text>
+      </Flex>
+      <IconButton
+        icon="options-outline"
+        label={count > 0 ? t('filters.active', { count }) : t('filters.title')}
+        style={count > 0 ? { borderColor: colors.rose } : null}
+        onPress={onOpenFilters}
+      >
+        <CountBadge isCorner count={count} />
+      </IconButton>
+    </Bar>
+  );
+}

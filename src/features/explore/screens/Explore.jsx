@@ -1,0 +1,93 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { EXPLORE_LISTS } from '@rifqa/rules';
+import { useCallback, useState } from 'react';
+import styled from 'styled-components/native';
+import {
+  Button,
+  Card,
+  Center,
+  Heading,
+  IconButton,
+  Screen,
+  Segments,
+  TabHeader,
+  Text,
+} from '../../../components';
+import { useApiList, useApiQuery, useLocale, useServices } from '../../../hooks';
+import { ignoreError } from '../../../services/ignoreError';
+import { toQueryKey } from '../../../services/queryCache';
+import { spacing } from '../../../theme';
+import { ProfileSwitchButton } from '../../family';
+import { useAccount, useActiveProfile } from '../../session';
+import { EntryGrid } from '../components/EntryGrid';
+
+const Offer = styled(Card)`
+  margin: -${spacing.lg}px ${spacing.md}px 12px;
+`;
+
+/** Reloads a list on each visit and then marks it seen, so that its "New" marks show once. */
+function useSeenMark(explorePath, listName) {
+  const { api, queryClient } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      queryClient
+        .invalidateQueries(
+          { queryKey: toQueryKey(explorePath) },
+          { throwOnError: true, cancelRefetch: false },
+        )
+        .then(() => api.post(`${explorePath}/${listName}/seen`))
+        .catch(ignoreError);
+    }, [api, queryClient, explorePath, listName]),
+  );
+}
+
+export function Explore({ navigation }) {
+  const { t } = useLocale();
+  const { isPremium } = useAccount();
+  const { path, context, firstName: name } = useActiveProfile();
+  const [listName, setListName] = useState(EXPLORE_LISTS[0]);
+  const counts = useApiQuery(`${path}/explore`).data;
+  const list = useApiList(`${path}/explore/${listName}`);
+  useSeenMark(`${path}/explore`, listName);
+
+  const segments = EXPLORE_LISTS.map(value => ({
+    value,
+    label: t(`explore.lists.${value}`, { context }),
+    count: counts?.[value].totalCount,
+  }));
+  const count = counts?.[listName].totalCount;
+  // Received interests are free to read, on their own tab.
+  const isFreeElsewhere = listName === 'interests';
+  const unlockList = () =>
+    isFreeElsewhere
+      ? navigation.navigate('Interests', { direction: 'received' })
+      : navigation.navigate('Premium');
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Explore')} subtitle={t('explore.subtitle', { context, name })}>
+        <IconButton
+          icon="heart-outline"
+          label={t('explore.likedProfiles')}
+          onPress={() => navigation.navigate('LikedProfiles')}
+        />
+        <ProfileSwitchButton />
+      </TabHeader>
+      <Segments options={segments} value={listName} onChange={setListName} />
+      <EntryGrid key={listName} listName={listName} list={list} onPressTeaser={unlockList} />
+      {!isPremium && count > 0 && (
+        <Offer>
+          <Center $gap={2}>
+            <Heading variant="subheading" align="center">
+              {t(`explore.counts.${listName}`, { count })}
+            </Heading>
+            <Text variant="small" color="textSecondary" align="center">
+              {isFreeElsewhere ? t('explore.interestsAreFree') : t('explore.offer')}
+            </Text>
+          </Center>
+          <Button isCompact variant="gradient" label={t('explore.seeWho')} onPress={unlockList} />
+        </Offer>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { InterestAction } from './components/InterestAction';
+export { refreshInterests } from './interestCache';

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { Carousel } from 'react-native-reanimated-carousel';
+import styled from 'styled-components/native';
+import { Center, Photo, PhotoViewer, Row, Tag } from '../../../components';
+import { useLocale } from '../../../hooks';
+import { colors, radii } from '../../../theme';
+
+const HEIGHT_PER_WIDTH = 1.1;
+
+const Captions = styled(Center)`
+  position: absolute;
+  right: 0;
+  bottom: ${radii.panel + 12}px;
+  left: 0;
+  pointer-events: none;
+`;
+
+const Dots = styled(Row)`
+  gap: 6px;
+  padding: 6px 8px;
+  border-radius: ${radii.pill}px;
+  background-color: ${colors.shade};
+`;
+
+const Dot = styled.View`
+  width: ${({ $isActive }) => ($isActive ? 18 : 6)}px;
+  height: 6px;
+  border-radius: 3px;
+  background-color: ${colors.surface};
+`;
+
+export function PhotoCarousel({ photos }) {
+  const { t } = useLocale();
+  const { width } = useWindowDimensions();
+  const [activeIndex, setActiveIndex] = useState(0);
+  const [isViewing, setIsViewing] = useState(false);
+  const size = { width, height: width * HEIGHT_PER_WIDTH };
+  const openViewer = () => setIsViewing(true);
+  // Unlike a press, this gesture fails once the finger moves, so a swipe opens nothing.
+  const tap = useTapGesture({ runOnJS: true, maxDistance: 8, onActivate: openViewer });
+
+  if (photos.length === 0) return <Photo style={size} />;
+  return (
+    <View>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          role="button"
+          aria-label={t('photos.view')}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={openViewer}
+        >
+          <Carousel
+            data={photos}
+            loop={false}
+            scrollEnabled={photos.length > 1}
+            style={size}
+            renderItem={({ item }) => <Photo photo={item} style={size} />}
+            onConfigurePanGesture={gesture => gesture.activeOffsetX([-10, 10])}
+            onSnapToItem={setActiveIndex}
+          />
+        </View>
+      </GestureDetector>
+      <Captions>
+        {photos[0].isBlurred && (
+          <Tag isLarge tone="scrim" icon="eye-off-outline" label={t('member.photosPrivate')} />
+        )}
+        {photos.length > 1 && (
+          <Dots>
+            {photos.map((photo, index) => (
+              <Dot key={photo.cardUrl} $isActive={index === activeIndex} />
+            ))}
+          </Dots>
+        )}
+      </Captions>
+      {isViewing && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={activeIndex}
+          onClose={() => setIsViewing(false)}
+        />
+      )}
+    </View>
+  );
+}

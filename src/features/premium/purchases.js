@@ -1,0 +1,31 @@
+import { Refusal } from '@rifqa/rules';
+import { isTransient } from '../../services/refusals';
+
+/** The store makes the sale, and only the server, from the receipt, grants Premium. */
+export function createPurchases({ api, session, billing }) {
+  const getAccount = () => session.store.getState().account;
+
+  async function submitReceipts(receipts) {
+    const results = await Promise.allSettled(
+      receipts.map(receipt => api.post('/account/receipts', receipt)),
+    );
+    if (receipts.length > 0) await session.refreshAccount();
+    if (!getAccount().isPremium) {
+      throw results.find(result => result.reason)?.reason ?? new Refusal('nothing_to_restore');
+    }
+  }
+
+  return {
+    async buyPlan(productId) {
+      const receipt = await billing.purchase(productId, { accountId: getAccount().id });
+      await submitReceipts([receipt]).catch(error => {
+        throw isTransient(error) ? new Refusal('purchase_pending') : error;
+      });
+    },
+
+    restorePurchases: async () => submitReceipts(await billing.restore()),
+
+    /** Completes a purchase that was interrupted before the server heard of it. */
+    resubmitEntitlements: async () => submitReceipts(await billing.entitlements()),
+  };
+}

@@ -1,0 +1,2 @@
+export { ReportSheet } from './components/ReportSheet';
+export { SafetyMenu } from './components/SafetyMenu';
