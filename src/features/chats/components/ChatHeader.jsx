@@ -1,0 +1,89 @@
+import styled from 'styled-components/native';
+import {
+  Avatar,
+  BackButton,
+  Flex,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useLocale } from '../../../hooks';
+import { colors, spacing } from '../../../theme';
+import { CreatorLine } from '../../members';
+
+const Bar = styled(Row)`
+  gap: 0;
+  padding: ${spacing.sm}px ${spacing.md}px;
+  padding-start: ${spacing.xs}px;
+`;
+
+const Partner = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 10px;
+`;
+
+const Strip = styled(Row)`
+  padding: ${spacing.sm}px 18px;
+  background-color: ${({ $fill }) => colors[$fill]};
+`;
+
+function SupervisionStrip({ waliNames }) {
+  const { t, formatList } = useLocale();
+  return (
+    <Strip $fill="waliTint">
+      <Icon name="shield-checkmark" size={17} color="wali" />
+      <Text variant="small" color="wali">
+        <Text variant="small" weight="bold" color="wali">
+          {t('chat.supervising')}
+        </Text>
+        {waliNames.length > 0 && ` · ${t('chat.readableBy', { names: formatList(waliNames) })}`}
+      </Text>
+    </Strip>
+  );
+}
+
+export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
+  const { t } = useLocale();
+  const { partner } = chat;
+  const isRelativeWriting =
+    partner.isAvailable && partner.createdBy !== 'self' && !partner.isHandedOver;
+
+  return (
+    <>
+      <Bar>
+        <BackButton variant="plain" />
+        <Partner disabled={!partner.isAvailable} onPress={onOpenProfile}>
+          <Avatar photo={partner.photo} size={44} />
+          <Flex>
+            <Text variant="label" numberOfLines={1}>
+              {partner.firstName ?? t('member.left')}
+            </Text>
+            {partner.isAvailable && <CreatorLine member={partner} />}
+          </Flex>
+        </Partner>
+        <IconButton
+          size={44}
+          icon="ellipsis-vertical"
+          label={t('common.more')}
+          onPress={onOpenMenu}
+        />
+      </Bar>
+      {chat.isSupervised && <SupervisionStrip waliNames={chat.waliNames} />}
+      {isRelativeWriting && (
+        <Strip $fill="page">
+          <Icon name="people-outline" size={17} color="textSecondary" />
+          <Text variant="small" color="textSecondary">
+            {t(`chat.writtenBy.${partner.createdBy}`, {
+              name: partner.firstName,
+              context: partner.gender,
+            })}
+          </Text>
+        </Strip>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { Center, Column, Divider, Row, Tag, Text } from '../../../components';
+import { useLocale } from '../../../hooks';
+import { spacing } from '../../../theme';
+import { getMessageKey } from '../store/voicePlayer';
+import { DeliveryStatus } from './DeliveryStatus';
+import { PhotoBubble } from './PhotoBubble';
+import { TextBubble } from './TextBubble';
+import { VoiceBubble } from './VoiceBubble';
+
+const BUBBLES = { text: TextBubble, photo: PhotoBubble, voice: VoiceBubble };
+
+const Side = styled(Column)`
+  gap: 3px;
+  align-items: ${({ $isOwn }) => ($isOwn ? 'flex-end' : 'flex-start')};
+  padding-top: 6px;
+`;
+
+const SeparatorRow = styled(Row)`
+  padding: 12px 0 ${spacing.xs}px;
+`;
+
+const Rule = styled(Divider)`
+  flex: 1;
+`;
+
+const NoticeFrame = styled(Center)`
+  padding: ${spacing.sm}px 0;
+`;
+
+const Separator = ({ label, color }) => (
+  <SeparatorRow>
+    <Rule />
+    <Text variant="caption" weight="semibold" color={color}>
+      {label}
+    </Text>
+    <Rule />
+  </SeparatorRow>
+);
+
+function Message({ message, partner, wardName, isRead }) {
+  const { t } = useLocale();
+  const isOwn = message.senderProfileId !== partner.id;
+  const isErased = !isOwn && partner.hasLeft && message.type !== 'text';
+  const Bubble = BUBBLES[message.type];
+
+  return (
+    <Side testID="message" $isOwn={isOwn}>
+      {wardName && (
+        <Text variant="caption" weight="bold" color="textSecondary">
+          {isOwn ? wardName : (partner.firstName ?? t('member.left'))}
+        </Text>
+      )}
+      {isErased ? (
+        <Tag isLarge tone="neutral" icon="trash-outline" label={t('chat.mediaErased')} />
+      ) : (
+        // The key stops a recycled row from showing the photo that it last opened.
+        <Bubble key={getMessageKey(message)} message={message} isOwn={isOwn} />
+      )}
+      <DeliveryStatus message={message} showsMarks={isOwn && !wardName} isRead={isRead} />
+    </Side>
+  );
+}
+
+function MessageWithSeparators({ startsDay, startsUnread, ...props }) {
+  const { t, formatDay } = useLocale();
+  const { type, notice, sentAt } = props.message;
+  return (
+    <View>
+      {startsDay && <Separator label={formatDay(sentAt)} color="textMuted" />}
+      {startsUnread && <Separator label={t('chat.unread')} color="deepRose" />}
+      {type === 'notice' ? (
+        <NoticeFrame>
+          <Tag tone="neutral" label={t(`chat.notices.${notice}`)} />
+        </NoticeFrame>
+      ) : (
+        <Message {...props} />
+      )}
+    </View>
+  );
+}
+
+export const MessageRow = memo(MessageWithSeparators);

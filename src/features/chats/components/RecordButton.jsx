@@ -1,0 +1,84 @@
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import styled from 'styled-components/native';
+import { Center, getDirectionSign, Gradient, Icon } from '../../../components';
+import { useLocale } from '../../../hooks';
+import { colors, radii, shadows, SPRING } from '../../../theme';
+
+const CANCEL_DISTANCE = 110;
+const LOCK_DISTANCE = 70;
+const DISC_STYLE = {
+  width: 48,
+  height: 48,
+  borderRadius: 24,
+  alignItems: 'center',
+  justifyContent: 'center',
+};
+
+const LockHint = styled(Center)`
+  position: absolute;
+  bottom: ${LOCK_DISTANCE}px;
+  gap: 2px;
+  padding: 10px;
+  border-radius: ${radii.pill}px;
+  background-color: ${colors.surface};
+`;
+
+export const GradientDisc = ({ icon }) => (
+  <Gradient name="brand" style={DISC_STYLE}>
+    <Icon name={icon} color="onColor" />
+  </Gradient>
+);
+
+/** Hold to record, slide along to cancel, slide up to lock. A tap records hands-free. */
+export function RecordButton({ recorder, isHeld, onStart }) {
+  const { t } = useLocale();
+  const { discardRecording, lockRecording, releaseHold } = recorder;
+  const sign = getDirectionSign();
+  const offset = useSharedValue({ x: 0, y: 0 });
+
+  const hold = usePanGesture({
+    minDistance: 0,
+    onBegin: () => scheduleOnRN(onStart, 'held'),
+    onUpdate: ({ translationX, translationY }) => {
+      offset.set({ x: sign * Math.min(0, sign * translationX), y: Math.min(0, translationY) });
+      if (sign * translationX < -CANCEL_DISTANCE) scheduleOnRN(discardRecording);
+      else if (translationY < -LOCK_DISTANCE) scheduleOnRN(lockRecording);
+    },
+    onFinalize: () => {
+      offset.set({ x: 0, y: 0 });
+      scheduleOnRN(releaseHold);
+    },
+  });
+  const followFinger = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: isHeld ? offset.get().x : 0 },
+      { translateY: isHeld ? offset.get().y : 0 },
+      { scale: withSpring(isHeld ? 1.35 : 1, SPRING) },
+    ],
+  }));
+
+  return (
+    <Center>
+      {isHeld && (
+        <LockHint style={shadows.raised}>
+          <Icon name="lock-closed-outline" size={18} />
+          <Icon name="chevron-up" size={16} color="inactive" />
+        </LockHint>
+      )}
+      <GestureDetector gesture={hold}>
+        <Animated.View
+          accessible
+          role="button"
+          aria-label={t('voice.record')}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => onStart('locked')}
+          style={followFinger}
+        >
+          <GradientDisc icon="mic" />
+        </Animated.View>
+      </GestureDetector>
+    </Center>
+  );
+}

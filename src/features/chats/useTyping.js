@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@rifqa/rules';
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../hooks';
+import { ignoreError } from '../../services/ignoreError';
+
+const SIGNAL_INTERVAL_MS = 3 * SECOND_MS;
+const SIGN_DURATION_MS = 5 * SECOND_MS;
+
+export function useIsPartnerTyping({ id: chatId, partner: { id: partnerId } }) {
+  const { events } = useServices().connection;
+  const [isTyping, setIsTyping] = useState(false);
+
+  useEffect(() => {
+    let hideTimer;
+    function showSign(signal) {
+      if (signal.chatId !== chatId || signal.profileId !== partnerId) return;
+      setIsTyping(true);
+      clearTimeout(hideTimer);
+      hideTimer = setTimeout(() => setIsTyping(false), SIGN_DURATION_MS);
+    }
+    const hideSign = message => message.senderProfileId === partnerId && setIsTyping(false);
+    events.on('chat.typing', showSign);
+    events.on('message.new', hideSign);
+    return () => {
+      clearTimeout(hideTimer);
+      events.off('chat.typing', showSign);
+      events.off('message.new', hideSign);
+    };
+  }, [events, chatId, partnerId]);
+
+  return isTyping;
+}
+
+/** Returns the function to call on each keystroke. */
+export function useTypingSignal({ id: chatId, profileId }) {
+  const { connection } = useServices();
+  const signalledAtMs = useRef(0);
+  return () => {
+    if (Date.now() - signalledAtMs.current < SIGNAL_INTERVAL_MS) return;
+    signalledAtMs.current = Date.now();
+    connection.request('chat.typing', { chatId, profileId }).catch(ignoreError);
+  };
+}
