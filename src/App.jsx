@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { createAppServices } from './app/appServices';
+import { Providers } from './app/Providers';
+import { Recovery } from './app/Recovery';
+import { Startup } from './app/Startup';
+
+/** `platform` holds the adapters of `platform/interfaces.js`, chosen by the entry point. */
+export function App({ platform }) {
+  const [services] = useState(() => createAppServices(platform));
+  return (
+    <Providers services={services}>
+      <ErrorBoundary FallbackComponent={Recovery}>
+        <Startup />
+      </ErrorBoundary>
+    </Providers>
+  );
+}

@@ -1,0 +1,76 @@
+import { HOUR_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { refreshInterests } from '../features/interests';
+import { removeMembers } from '../features/members';
+import { refreshPositions } from '../features/profile';
+import { getProfilePath } from '../features/session';
+import { watchForeground } from '../hooks/useIsForeground';
+import { ignoreError } from '../services/ignoreError';
+import { invalidatePath } from '../services/queryCache';
+
+/** Connects the socket and keeps the account and the cached lists current. Returns the stop function. */
+export function startLiveUpdates(services) {
+  const { api, session, connection, connectivity, queryClient, chats, refreshQueries } = services;
+  const { events } = connection;
+  const refreshAccount = () => session.refreshAccount().catch(ignoreError);
+  const listLiveProfiles = () =>
+    (session.store.getState().account?.profiles ?? []).filter(profile => !profile.isTakenDown);
+  let checkedInAtMs = 0;
+
+  async function checkIn() {
+    if (Date.now() - checkedInAtMs < HOUR_MS) return;
+    const profiles = listLiveProfiles();
+    await Promise.all(profiles.map(profile => api.post(`${getProfilePath(profile.id)}/activity`)));
+    checkedInAtMs = Date.now();
+    await refreshPositions(services, profiles);
+  }
+
+  function handleAccountChange({ account }, { account: previous }) {
+    if (!account || !previous || account === previous) return;
+    chats.setAccount(account);
+    const hasMoved = previous.profiles.some(({ id, position }) =>
+      account.profiles.some(profile => profile.id === id && profile.position !== position),
+    );
+    if (hasMoved || account.isPremium !== previous.isPremium || account.units !== previous.units)
+      refreshQueries();
+  }
+
+  function handleInterestChange(change) {
+    refreshInterests(queryClient, change);
+    refreshAccount();
+  }
+
+  events.on('ready', () => {
+    connectivity.reportReachability(true);
+    refreshAccount();
+    refreshQueries();
+    checkIn().catch(ignoreError);
+  });
+  // The answer shows why: the session ended, the account is suspended, or the server is unreachable.
+  events.on('closed', ({ closeCode, wasReady }) => {
+    if (closeCode === SOCKET_CLOSE_CODES.unauthorized || !wasReady) refreshAccount();
+  });
+  events.on('account.updated', () => {
+    refreshAccount();
+    for (const { id } of listLiveProfiles()) {
+      invalidatePath(queryClient, `${getProfilePath(id)}/walis`);
+      invalidatePath(queryClient, `${getProfilePath(id)}/invitations`);
+    }
+  });
+  events.on('interest.updated', handleInterestChange);
+  events.on('profiles.removed', ({ profileIds }) => removeMembers(queryClient, profileIds));
+
+  const stopFunctions = [
+    session.store.subscribe(handleAccountChange),
+    connectivity.store.subscribe(
+      (state, previous) => state.isOnline && !previous.isOnline && connection.resume(),
+    ),
+    watchForeground(() => {
+      connection.resume();
+      checkIn().catch(ignoreError);
+    }),
+  ];
+  const { account } = session.store.getState();
+  if (account) chats.setAccount(account);
+  connection.resume();
+  return () => stopFunctions.forEach(stop => stop());
+}

@@ -1,0 +1,3 @@
+export { ProfileChips } from './components/ProfileChips';
+export { ProfileSwitchButton } from './components/ProfileSwitchButton';
+export { describeRelation } from './describeRelation';

@@ -1,0 +1,1 @@
+export { WaliExplanation, WaliFields } from './components/WaliFields';

@@ -1,0 +1,62 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useStore } from 'zustand';
+import { getLayoutDirection, OverlayHost } from '../components';
+import { usePlatform, useServices } from '../hooks';
+import { colors } from '../theme';
+import { getScreens, WARD_SCREENS } from './screenGroups';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+const EXPIRED_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+/** The paths of the links in emails. */
+const LINKED_SCREENS = {
+  Tabs: { screens: { Interests: 'interests', Chats: 'chats', Profile: 'profile' } },
+  WaliHome: 'wali',
+};
+
+const renderScreens = screens =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      getId={({ params }) => params?.chatId}
+    />
+  ));
+
+export function RootNavigator() {
+  const { session, navigationRef } = useServices();
+  const { linkPrefixes } = usePlatform().config;
+  const { account, isExpired } = useStore(session.store);
+  const { key, screens } = getScreens(account);
+  const wardIds = account?.wards.map(ward => ward.profileId).join();
+  const linking = {
+    enabled: linkPrefixes.length > 0 && 'WaliHome' in screens,
+    prefixes: linkPrefixes,
+    config: { initialRouteName: Object.keys(screens)[0], screens: LINKED_SCREENS },
+  };
+
+  return (
+    <NavigationContainer
+      key={key}
+      ref={navigationRef}
+      theme={THEME}
+      direction={getLayoutDirection()}
+      linking={linking}
+      initialState={isExpired ? EXPIRED_STATE : undefined}
+    >
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {renderScreens(screens)}
+          {/* The key closes an open thread as soon as a ward revokes her wali. */}
+          {wardIds ? (
+            <Stack.Group navigationKey={wardIds}>{renderScreens(WARD_SCREENS)}</Stack.Group>
+          ) : null}
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}
