@@ -23,6 +23,20 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A phone mirrors the alignment of Text in a right-to-left layout. */
+html[dir='rtl'] :not(input, textarea)[style*='text-align: left'] {
+  text-align: right !important;
+}
+
+html[dir='rtl'] :not(input, textarea)[style*='text-align: right'] {
+  text-align: left !important;
+}
+
 /* native-stack hides a covered screen with `display: none`. FlashList then measures a height of
    zero, mounts every row and loses its scroll offset. */
 [aria-hidden='true'][style*='display: none'] {

@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import { createModerator } from '../../server/src/features/moderation/moderators.js';
+import { submitPublicReport } from '../../server/src/features/safety/reports.js';
+import { seedAttention, seedChats } from './activity.js';
+import { seedCast } from './cast.js';
+import { MODERATOR_LOGIN } from './logins.js';
+import { seedNeighbours } from './population.js';
+import { seedSelfie } from './records.js';
+import { CITIES } from './samples.js';
+
+const MEMBER_COUNTS = {
+  leeds: 22,
+  bradford: 20,
+  manchester: 18,
+  sheffield: 12,
+  london: 14,
+  cairo: 14,
+  lahore: 14,
+};
+
+export const isSeeded = async ({ db }) => (await db.execute(sql`select from accounts limit 1`)) > 0;
+
+/** `memberCounts` needs at least 20 members in all. Returns the named people. */
+export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
+  const cast = await seedCast(services);
+  const population = [];
+  for (const [seed, count] of Object.entries(memberCounts)) {
+    population.push(...(await seedNeighbours(services, { city: CITIES[seed], count, seed })));
+  }
+
+  await seedChats(services, cast);
+  for (const profile of [cast.amina, cast.idris, cast.safiya, cast.yusuf]) {
+    const others = population.filter(other => other.gender !== profile.gender).slice(0, 10);
+    await seedAttention(services, profile, others);
+  }
+
+  await createModerator(services, MODERATOR_LOGIN);
+  await seedSelfie(services, cast.safiya);
+  const report = {
+    email: 'someone@rifqa.test',
+    firstName: 'Bilal',
+    city: 'Sheffield',
+    details: 'I think my sister made a profile of me.',
+  };
+  await submitPublicReport(services, report, '127.0.0.1');
+  return cast;
+}
