@@ -3,7 +3,7 @@ import sql, { join } from 'sql-template-tag';
 import { buildListedCondition } from '../../access/profiles.js';
 import { CARD_COLUMNS } from '../profiles/publicProfiles.js';
 import { buildRelationColumns } from '../profiles/relations.js';
-import { buildFilterCondition } from './filterCondition.js';
+import { buildFilterConditions } from './filterConditions.js';
 
 export const getSortKey = row => [row.chordLength, row.recencyRank];
 
@@ -12,7 +12,7 @@ export function selectNearestMembers(viewer, { filters, radiusKm, afterKey, rowC
   const origin = sql`to_unit_vector(${viewer.lat}, ${viewer.lng})`;
   const chordLength = sql`member.unit_vector <-> ${origin}`;
 
-  const conditions = [buildListedCondition(viewer), buildFilterCondition(filters, now)];
+  const conditions = [buildListedCondition(viewer), ...buildFilterConditions(filters, now)];
   if (Number.isFinite(radiusKm)) {
     const boundingBox = sql`cube_enlarge(${origin}, ${radiusKm / EARTH_RADIUS_KM}, 3)`;
     conditions.push(sql`member.unit_vector <@ ${boundingBox}`);

@@ -1,5 +1,5 @@
 import { CHOICES, expandSects, getCreatedBy, getLatestBirthDate, LIMITS } from '@rifqa/rules';
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 const addPrefix = (prefix, codes) => codes.map(code => `${prefix}:${code}`);
 
@@ -25,13 +25,16 @@ function getTraitGroups(filters) {
 
 const formatTraitGroup = traits => `(${traits.map(trait => `'${trait}'`).join(' | ')})`;
 
-/** The `member` row matches every filter but the distance. */
-export function buildFilterCondition(filters, now) {
-  const conditions = [sql`member.birth_date <= ${getLatestBirthDate(filters.ageMin, now)}`];
+/** Returns the conditions on the `member` row for every filter in use but the distance. */
+export function buildFilterConditions(filters, now) {
+  const conditions = [];
+  if (filters.ageMin > LIMITS.ageMin) {
+    conditions.push(sql`member.birth_date <= ${getLatestBirthDate(filters.ageMin, now)}`);
+  }
   if (filters.ageMax < LIMITS.filterAgeMax) {
     conditions.push(sql`member.birth_date > ${getLatestBirthDate(filters.ageMax + 1, now)}`);
   }
   const traitQuery = getTraitGroups(filters).map(formatTraitGroup).join(' & ');
   if (traitQuery) conditions.push(sql`member.traits @@ ${traitQuery}::tsquery`);
-  return join(conditions, ' and ');
+  return conditions;
 }
