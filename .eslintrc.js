@@ -1,3 +1,13 @@
+const { readdirSync } = require('node:fs');
+
+// A feature of the app reaches another only through that feature's index.js.
+const FEATURE_NAMES = readdirSync(`${__dirname}/src/features`);
+const FEATURE_ZONES = FEATURE_NAMES.map(featureName => ({
+  target: `./src/features/${featureName}`,
+  from: './src/features',
+  except: [`./${featureName}`, ...FEATURE_NAMES.map(name => `./${name}/index.js`)],
+}));
+
 const NATIVE_ONLY_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
   '@dr.pogodin/react-native-fs',
@@ -59,6 +69,7 @@ module.exports = {
       {
         basePath: __dirname,
         zones: [
+          ...FEATURE_ZONES,
           { target: ['./src', './index.js'], from: ['./server', './dev', './test', './bench'] },
           { target: './server', from: ['./src', './dev', './test', './bench'] },
           { target: './rules', from: ['./src', './server', './dev', './test', './bench'] },

@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  'p-(queue|timeout)',
   'react-error-boundary',
 ];
 

@@ -9,6 +9,8 @@ import { CITIES } from './samples.js';
 const COMMON_ANSWERS = {
   createdFor: 'self',
   city: CITIES.leeds,
+  ethnicity: 'pakistani',
+  position: { lat: 53.83, lng: -1.6 },
   languages: ['en', 'ur'],
   faithLevel: 'practicing',
   prayer: 'always',
@@ -44,10 +46,15 @@ const MEMBERS = {
     createdFor: 'daughter',
     profession: 'Pharmacist',
     city: CITIES.bradford,
+    position: { lat: 53.82, lng: -1.62 },
   }),
   idris: describeMan('Idris', 30, { isVerified: false, profession: 'Teacher' }),
-  bilal: describeMan('Bilal', 29, { createdFor: 'sibling', city: CITIES.sheffield }),
-  hamza: describeMan('Hamza', 33, { city: CITIES.manchester }),
+  bilal: describeMan('Bilal', 29, {
+    createdFor: 'sibling',
+    city: CITIES.sheffield,
+    position: null,
+  }),
+  hamza: describeMan('Hamza', 33, { city: CITIES.manchester, position: null }),
 };
 
 const CHILDREN = {
@@ -55,6 +62,7 @@ const CHILDREN = {
     createdFor: 'daughter',
     photosBlurred: true,
     isVerified: false,
+    education: null,
   }),
   yusuf: describeMan('Yusuf', 28, { createdFor: 'son' }),
 };

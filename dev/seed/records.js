@@ -27,8 +27,8 @@ export async function uploadPortrait(services, person, { ownerAccountId, purpose
   const bytes = await renderPortrait({
     seed: person.firstName + person.birthDate.slice(4),
     gender: person.gender,
-    hasHijab: person.hijab !== 'none',
-    hasBeard: person.beard !== 'none',
+    hasHijab: person.gender === 'female' && person.hijab !== 'none',
+    hasBeard: person.gender === 'male' && person.beard !== 'none',
     variant,
   });
   return storeUpload(services, { ownerAccountId, purpose, bytes });

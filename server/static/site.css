@@ -73,6 +73,15 @@ a {
 .card.wide {
   width: min(100% - 24px, 760px);
 }
+.card h2 {
+  font-size: 21px;
+}
+.card ul {
+  padding-inline-start: 20px;
+}
+.card li + li {
+  margin-top: 8px;
+}
 .button {
   display: block;
   width: 100%;

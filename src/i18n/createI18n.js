@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
-import { chooseLanguage, isRightToLeft, LIMITS } from '@rifqa/rules';
+import { chooseLanguage, DEFAULT_LANGUAGE, isRightToLeft, LIMITS } from '@rifqa/rules';
 import { createInstance } from 'i18next';
 import { LANGUAGE_KEY } from '../services/storage';
 import { CATALOG_LOADERS } from './catalogs';
@@ -18,6 +18,7 @@ const placeholderFormatter = {
 export function createI18n({ storage, device }) {
   const i18n = createInstance().use(placeholderFormatter);
   i18n.init({
+    lng: DEFAULT_LANGUAGE,
     resources: {},
     fallbackLng: false,
     initAsync: false,

@@ -21,14 +21,14 @@ function createFormatters(language) {
 
   return {
     formatNumber: value => numberFormat.format(value),
-    formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit' }),
+    formatTime: createDateFormatter({ hour: '2-digit', minute: '2-digit' }),
     formatWeekday: createDateFormatter({ weekday: 'long' }),
     formatShortDate: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatDate: createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatDateTime: createDateFormatter({
       day: 'numeric',
       month: 'short',
-      hour: 'numeric',
+      hour: '2-digit',
       minute: '2-digit',
     }),
     formatCalendarDate: createDateFormatter({

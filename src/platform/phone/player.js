@@ -1,5 +1,5 @@
+import PQueue from 'p-queue';
 import { createSound } from 'react-native-nitro-sound';
-import { createSerialQueue } from './serialQueue';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 
@@ -7,7 +7,7 @@ const PROGRESS_INTERVAL_SECONDS = 0.1;
 export function createPlayer() {
   const sound = createSound();
   // On iOS, a stop that overtook a pending start would leave the file playing.
-  const enqueueTask = createSerialQueue();
+  const queue = new PQueue({ concurrency: 1 });
   let isPlaying = false;
 
   async function stopPlayback() {
@@ -37,14 +37,14 @@ export function createPlayer() {
 
   // An idle player rejects a seek, and on Android a rate change restarts a finished one.
   function enqueueIfPlaying(task) {
-    return enqueueTask(async () => {
+    return queue.add(async () => {
       if (isPlaying) await task();
     });
   }
 
   return {
-    startPlayback: (uri, options) => enqueueTask(() => startPlayback(uri, options)),
-    stopPlayback: () => enqueueTask(stopPlayback),
+    startPlayback: (uri, options) => queue.add(() => startPlayback(uri, options)),
+    stopPlayback: () => queue.add(stopPlayback),
     seekPlayback: positionMs => enqueueIfPlaying(() => sound.seekToPlayer(positionMs)),
     setPlaybackRate: rate => enqueueIfPlaying(() => sound.setPlaybackSpeed(rate)),
   };

@@ -1,7 +1,7 @@
+import PQueue from 'p-queue';
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { createSound } from 'react-native-nitro-sound';
 import uuid from 'react-native-uuid';
-import { createSerialQueue } from './serialQueue';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SILENCE_DECIBELS = -60;
@@ -20,7 +20,7 @@ function convertToLevel(decibels = SILENCE_DECIBELS) {
 export function createRecorder() {
   const sound = createSound();
   // A stop that overtook a pending start would leave the microphone on.
-  const enqueueTask = createSerialQueue();
+  const queue = new PQueue({ concurrency: 1 });
   let isRecording = false;
 
   async function stopRecording() {
@@ -49,7 +49,7 @@ export function createRecorder() {
   }
 
   return {
-    startRecording: onProgress => enqueueTask(() => startRecording(onProgress)),
-    stopRecording: () => enqueueTask(stopRecording),
+    startRecording: onProgress => queue.add(() => startRecording(onProgress)),
+    stopRecording: () => queue.add(stopRecording),
   };
 }

@@ -7,7 +7,7 @@ import { Center, Photo, PhotoViewer, Row, Tag } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii } from '../../../theme';
 
-const HEIGHT_PER_WIDTH = 1.1;
+const HEIGHT_PER_WIDTH = 1;
 
 const Captions = styled(Center)`
   position: absolute;

@@ -39,7 +39,8 @@ const Panel = styled(Column)`
   background-color: ${colors.page};
 `;
 
-const Controls = styled(Row).attrs({ pointerEvents: 'box-none' })`
+const Controls = styled(Row)`
+  pointer-events: box-none;
   position: absolute;
   top: 12px;
   right: ${spacing.md}px;

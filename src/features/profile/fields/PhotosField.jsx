@@ -13,7 +13,7 @@ import { PhotoTile, TILE_SHAPE } from './PhotoTile';
 
 const COLUMN_COUNT = 3;
 
-const EmptySlot = styled(Touchable).attrs({ style: TILE_SHAPE })`
+const EmptySlot = styled(Touchable)`
   align-items: center;
   justify-content: center;
   border: 1px dashed ${colors.softRose};
@@ -78,7 +78,11 @@ export function PhotosField({ form, keepsLastPhoto }) {
       </Sortable.Handle>
     ) : (
       <Sortable.Handle mode="non-draggable">
-        <EmptySlot aria-label={t('photos.add')} onPress={() => setIsPicking(true)}>
+        <EmptySlot
+          style={TILE_SHAPE}
+          aria-label={t('photos.add')}
+          onPress={() => setIsPicking(true)}
+        >
           <Icon name="add" size={28} />
         </EmptySlot>
       </Sortable.Handle>

@@ -33,12 +33,14 @@ export const Fill = styled(Center)`
   left: 0;
 `;
 
-export const Card = styled.View.attrs({ style: shadows.card })`
+const CardFrame = styled.View`
   gap: 12px;
   padding: ${spacing.md}px;
   border-radius: ${radii.card}px;
   background-color: ${colors.surface};
 `;
+
+export const Card = ({ style, ...props }) => <CardFrame style={[shadows.card, style]} {...props} />;
 
 export const Divider = styled.View`
   height: 1px;
