@@ -2,4 +2,5 @@
 // prettier-ignore
 export const CATALOG_LOADERS = {
   en: () => [import('../../locales/en/app.json'), import('../../locales/en/names.json')],
+  ar: () => [import('../../locales/ar/app.json'), import('../../locales/ar/names.json')],
 };
