@@ -27,9 +27,9 @@ const Bar = styled(Row)`
   padding: 12px ${({ $inset }) => $inset}px ${spacing.sm}px;
 `;
 
-export const ScreenHeader = ({ title, onBack, children }) => (
+export const ScreenHeader = ({ title, leading, onBack, children }) => (
   <Bar $inset={title ? spacing.md : spacing.lg}>
-    <BackButton onPress={onBack} />
+    {leading || <BackButton onPress={onBack} />}
     {title && (
       <Flex>
         <Heading variant="heading">{title}</Heading>

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 const ROOT_URL = new URL('../../', import.meta.url);
 
-export const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+// The error code `too_many` is not a plural form.
+export const PLURAL_SUFFIX = /(?<!too)_(zero|one|two|few|many|other)$/;
 
 export const resolveUrl = path => new URL(path, ROOT_URL);
 
