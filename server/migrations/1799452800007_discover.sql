@@ -15,7 +15,7 @@ alter table profiles
   -- Counts down, so that the newest of the profiles at one distance comes first.
   add recency_rank integer generated always as identity
     (increment by -1 minvalue 1 maxvalue 2147483647),
-  -- One lexeme for each answer that a filter can select.
+  -- One lexeme for each answer that a filter can select. filterConditions.js queries them.
   add traits tsvector generated always as (array_to_tsvector(array_remove(
     languages || array[
       'ethnicity:' || ethnicity,
@@ -30,11 +30,12 @@ alter table profiles
       case when verification = 'verified' then 'verified' end
     ], null))) stored;
 
--- One index for each gender of viewer. A scan returns rows ordered by the first two columns, and
--- skips every subtree whose birth dates or traits rule out a match.
+-- A scan returns rows by distance and then rank, and skips every subtree whose birth dates or traits
+-- rule out a match. GiST groups the rows at one point by the second column, so that is the one most
+-- often filtered. The predicates must stay as buildListedCondition writes them.
 create index profiles_discover_women on profiles
-  using gist (unit_vector, recency_rank, birth_date, traits)
+  using gist (unit_vector, birth_date, traits, recency_rank)
   where status = 'active' and gender <> 'male';
 create index profiles_discover_men on profiles
-  using gist (unit_vector, recency_rank, birth_date, traits)
+  using gist (unit_vector, birth_date, traits, recency_rank)
   where status = 'active' and gender <> 'female';

@@ -20,7 +20,7 @@ export function selectNearestMembers(viewer, { filters, radiusKm, afterKey, rowC
   if (afterKey) conditions.push(sql`(${chordLength}, member.recency_rank) > (${join(afterKey)})`);
 
   // GiST can order only by distances, so the rank is written as its distance from 0.
-  // The subquery hides the limit from the planner, which then always prefers the ordered scan.
+  // The subquery hides the limit from the planner, which then prefers the ordered scan.
   // Given the number, it fetches and sorts every match whenever it underestimates their count.
   return sql`
     select ${chordLength} as chord_length, member.recency_rank, ${CARD_COLUMNS},
