@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Card, Center, IconTile, Text } from '../../../components';
+import { Card, Flex, IconTile, Row, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { spacing } from '../../../theme';
 
@@ -17,10 +17,9 @@ const Grid = styled(Card)`
   padding: ${spacing.sm}px;
 `;
 
-const Cell = styled(Center)`
+const Cell = styled(Row)`
   width: 50%;
-  justify-content: flex-start;
-  padding: ${spacing.sm}px;
+  padding: ${spacing.sm}px 6px;
 `;
 
 export function Benefits() {
@@ -29,10 +28,12 @@ export function Benefits() {
     <Grid>
       {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
         <Cell key={name}>
-          <IconTile name={icon} size={42} />
-          <Text variant="small" weight="semibold" align="center">
-            {t(`premium.benefits.${name}`)}
-          </Text>
+          <IconTile name={icon} size={38} />
+          <Flex>
+            <Text variant="caption" weight="semibold">
+              {t(`premium.benefits.${name}`)}
+            </Text>
+          </Flex>
         </Cell>
       ))}
     </Grid>

@@ -8,7 +8,7 @@ const PlanCard = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  padding: 14px ${spacing.md}px;
+  padding: 12px ${spacing.md}px;
   border-radius: ${radii.card}px;
   border-width: 2px;
   border-color: ${({ $isSelected }) => ($isSelected ? colors.rose : colors.border)};

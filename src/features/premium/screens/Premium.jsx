@@ -1,37 +1,28 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Linking, Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import {
-  BackButton,
   Button,
   Column,
   ErrorBar,
   Flex,
   Footer,
-  Heading,
-  Hero,
-  Icon,
   Notice,
-  Row,
   showBanner,
   Skeleton,
-  Text,
 } from '../../../components';
-import { useAction, useLocale, usePlatform, useServices } from '../../../hooks';
+import { useLocale, usePlatform, useServices } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
-import { LegalLinks, useAccount } from '../../session';
+import { useAccount } from '../../session';
 import { Benefits } from '../components/Benefits';
+import { PaywallHero } from '../components/PaywallHero';
+import { PaywallTerms } from '../components/PaywallTerms';
 import { PlanList } from '../components/PlanList';
 
-const SUBSCRIPTIONS_URL = Platform.select({
-  ios: 'https://apps.apple.com/account/subscriptions',
-  default: 'https://play.google.com/store/account/subscriptions',
-});
-
 const Content = styled(Column)`
-  gap: ${spacing.md}px;
-  padding: ${spacing.md}px;
+  gap: 12px;
+  padding: 12px ${spacing.md}px 0;
 `;
 
 export function Premium({ navigation }) {
@@ -48,7 +39,6 @@ export function Premium({ navigation }) {
   const [chosenId, setChosenId] = useState(null);
   const selectedId = chosenId ?? products[0]?.id;
 
-  const openSubscriptions = useAction(() => Linking.openURL(SUBSCRIPTIONS_URL));
   const checkout = useMutation({
     mutationFn: kind =>
       kind === 'buy' ? purchases.buyPlan(selectedId) : purchases.restorePurchases(),
@@ -74,44 +64,24 @@ export function Premium({ navigation }) {
       );
     }
     if (catalog.isPending) return <Skeleton height={52} />;
-    if (products.length === 0)
-      return <Notice icon="storefront-outline" message={t('errors.store_unavailable')} />;
+    if (products.length === 0) {
+      return (
+        <Notice icon="storefront-outline" message={t('errors.store_unavailable')}>
+          <Button isCompact variant="white" label={t('common.retry')} onPress={catalog.refetch} />
+        </Notice>
+      );
+    }
     return <PlanList products={products} selectedId={selectedId} onSelect={setChosenId} />;
   }
 
   return (
     <Flex style={{ backgroundColor: colors.page }}>
-      <Hero>
-        <Row $gap={12}>
-          <BackButton variant="scrim" size={44} />
-          <Flex>
-            <Heading variant="heading" color="onColor">
-              {t('premium.title')}
-            </Heading>
-            <Text variant="small" color="onColor">
-              {t('premium.tagline')}
-            </Text>
-          </Flex>
-          <Icon name="diamond" size={36} color="lantern" />
-        </Row>
-      </Hero>
+      <PaywallHero />
       <ScrollView>
         <Content>
           <Benefits />
           {renderPlans()}
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('premium.renewalTerms')}
-          </Text>
-          <Column $gap={0}>
-            <Button
-              isCompact
-              role="link"
-              variant="plain"
-              label={t('premium.manage')}
-              onPress={openSubscriptions.run}
-            />
-            <LegalLinks />
-          </Column>
+          <PaywallTerms />
         </Content>
       </ScrollView>
       <Footer>
