@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import styled from 'styled-components/native';
 import { colors, spacing } from '../theme';
 import { ErrorBar } from './Notice';
 import { LoadError, Skeleton } from './QueryView';
 
+const BarFrame = styled.View`
+  padding: ${spacing.xs}px ${spacing.md}px;
+`;
+
 /** A list from `useApiList` with its loading, empty, error and end states. */
 export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...props }) {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { items, error, hasMore } = list;
+  const { items, error, hasMore, isNextPageError } = list;
+  // The offline bar already explains that failure.
+  const hasRefreshError = items && error && !isNextPageError && error.code !== 'offline';
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -19,7 +26,7 @@ export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...
   function renderEmpty() {
     if (items) return empty;
     return error ? (
-      <LoadError error={error} onRetry={list.retry} />
+      <LoadError error={error} onRetry={list.refresh} />
     ) : (
       <Skeleton height={rowHeight} />
     );
@@ -27,30 +34,37 @@ export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...
 
   function renderFooter() {
     if (!items?.length) return null;
-    if (error) return <ErrorBar error={error} onRetry={list.retry} />;
+    if (error && isNextPageError) return <ErrorBar error={error} onRetry={list.loadMore} />;
     return hasMore ? <Skeleton height={rowHeight} count={1} /> : end;
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.id}
-      contentContainerStyle={{ padding: inset, paddingTop: spacing.sm }}
-      // New items arrive at the top and must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={renderEmpty()}
-      ListFooterComponent={renderFooter()}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={3}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.rose}
-          colors={[colors.rose]}
-        />
-      }
-      {...props}
-    />
+    <>
+      {hasRefreshError && (
+        <BarFrame>
+          <ErrorBar error={error} onRetry={refreshList} />
+        </BarFrame>
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        contentContainerStyle={{ padding: inset, paddingTop: spacing.sm }}
+        // New items arrive at the top and must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={renderEmpty()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={3}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshList}
+            tintColor={colors.rose}
+            colors={[colors.rose]}
+          />
+        }
+        {...props}
+      />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { takePages, toQueryKey } from '../services/queryCache';
+import { useEffect, useMemo } from 'react';
+import { ignoreError } from '../services/ignoreError';
+import { toQueryKey, truncateLists } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
 
 export function useApiQuery(path, { params, ...options } = {}) {
@@ -16,22 +17,28 @@ export function useApiQuery(path, { params, ...options } = {}) {
 export function useApiList(path, options) {
   const { api, queryClient } = useServices();
   const queryKey = toQueryKey(path);
-  const query = useInfiniteQuery({
+  const queryOptions = {
     queryKey,
     queryFn: ({ pageParam }) => api.get(path, { params: { cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     ...options,
-  });
-  const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+  };
+  const query = useInfiniteQuery(queryOptions);
+  const { data, hasNextPage, isFetching, isRefetching, isFetchNextPageError } = query;
+  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+  useEffect(() => () => truncateLists(queryClient, path), [queryClient, path]);
 
-  function refresh() {
-    queryClient.setQueryData(queryKey, data => takePages(data, 1));
-    return query.refetch();
+  // The loaded pages stay until the first one has arrived. A failure becomes the query's `error`.
+  async function refresh() {
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.infiniteQuery({ ...queryOptions, pages: 1, staleTime: 0 }).catch(ignoreError);
   }
 
   async function loadMore() {
-    if (!query.hasNextPage) return;
+    if (!hasNextPage) return;
+    // During a refetch, `fetchNextPage` would join it and add no page.
+    if (isRefetching) await query.refetch({ cancelRefetch: false });
     const { error } = await query.fetchNextPage({ cancelRefetch: false });
     // The server refuses a cursor from before a change of position or filters.
     if (error?.code === 'cursor_invalid') await refresh();
@@ -39,10 +46,10 @@ export function useApiList(path, options) {
 
   return {
     items,
-    error: query.error,
-    hasMore: query.hasNextPage,
+    error: isFetching ? null : query.error,
+    isNextPageError: isFetchNextPageError,
+    hasMore: hasNextPage,
     refresh,
     loadMore,
-    retry: query.isFetchNextPageError ? loadMore : refresh,
   };
 }

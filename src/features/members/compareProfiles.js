@@ -8,10 +8,13 @@ const SHARED_FIELDS = [
 ];
 const NON_ANSWERS = ['unsure', 'mixed', 'unlisted'];
 
+export const isSameCity = (first, second) =>
+  first.name === second.name && first.country === second.country;
+
 /** Returns the answers that two profiles share, and the differences that deserve a plain note. */
 export function compareProfiles(own, other) {
   const wishes = [own.wantsChildren, other.wantsChildren];
-  const isSameCity = own.city.name === other.city.name && own.city.country === other.city.country;
+  const livesApart = !isSameCity(own.city, other.city);
   return {
     sharedFields: SHARED_FIELDS.filter(
       name => own[name] && own[name] === other[name] && !NON_ANSWERS.includes(own[name]),
@@ -19,8 +22,8 @@ export function compareProfiles(own, other) {
     sharedLanguages: own.languages.filter(language => other.languages.includes(language)),
     differences: [
       wishes.includes('yes') && wishes.includes('no') && 'children',
-      !isSameCity && !own.relocate && !other.relocate && 'neitherRelocates',
-      !isSameCity && own.relocate !== other.relocate && 'oneRelocates',
+      livesApart && !own.relocate && !other.relocate && 'neitherRelocates',
+      livesApart && own.relocate !== other.relocate && 'oneRelocates',
     ].filter(Boolean),
   };
 }

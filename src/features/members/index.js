@@ -1,5 +1,7 @@
+export { BrowseButton } from './components/BrowseButton';
 export { CandidateCard } from './components/CandidateCard';
 export { LikeButton } from './components/LikeButton';
 export { CreatorLine, MemberName } from './components/MemberLines';
 export { ProfileView } from './components/ProfileView';
-export { removeMembers, updateMember } from './memberCache';
+export { isSameCity } from './compareProfiles';
+export { findCachedCard, removeCards, removeMembers, updateMember } from './memberCache';

@@ -1,35 +1,49 @@
-import { toQueryKey, updateLists } from '../../services/queryCache';
+import { replaceListItems, ROOT_PATH, toQueryKey, updateQueries } from '../../services/queryCache';
+
+/** An item of Discover is a card. One of Explore or Interests holds a card. */
+const getCard = item => item.member ?? item;
+
+/** Returns the member's card from any of the viewer's cached lists. */
+export function findCachedCard(queryClient, { profilePath, memberId }) {
+  const listCards = listPath =>
+    queryClient
+      .getQueriesData({ queryKey: toQueryKey(profilePath + listPath) })
+      .flatMap(([, data]) => data?.pages ?? [])
+      .flatMap(page => page.items.map(getCard));
+  // Discover comes first, because only its cards hold the like and the interest's status.
+  return ['/discover', '/explore', '/interests']
+    .flatMap(listCards)
+    .find(card => card.id === memberId);
+}
 
 /** Changes one member in the viewer's cached Discover results and Profile Detail. */
 export function updateMember(queryClient, { profilePath, memberId, changes }) {
-  updateLists(queryClient, `${profilePath}/discover`, members =>
-    members.map(member => (member.id === memberId ? { ...member, ...changes } : member)),
-  );
-  queryClient.setQueriesData(
-    { queryKey: toQueryKey(`${profilePath}/members/${memberId}`) },
-    member => member && { ...member, ...changes },
-  );
+  const applyChanges = member => ({ ...member, ...changes });
+  replaceListItems(queryClient, `${profilePath}/discover`, {
+    isMatch: card => card.id === memberId,
+    getReplacements: card => [applyChanges(card)],
+  });
+  updateQueries(queryClient, `${profilePath}/members/${memberId}`, applyChanges);
+}
+
+/** Drops the members from every cached list, and from the counts of Explore. */
+export function removeCards(queryClient, memberIds) {
+  const isMatch = item => memberIds.includes(getCard(item).id);
+  // Every phone hears of every removal, so only one that lists the member asks for new counts.
+  const isListed = queryClient
+    .getQueriesData({})
+    .some(([, data]) => data?.pages?.some(page => page.items.some(isMatch)));
+
+  replaceListItems(queryClient, ROOT_PATH, { isMatch, getReplacements: () => [] });
+  if (isListed) {
+    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes('explore') });
+  }
 }
 
 /** Drops members who were deleted, suspended or blocked from every cached list and profile. */
 export function removeMembers(queryClient, memberIds) {
-  const isRemoved = item => memberIds.includes(item.member?.id ?? item.id);
-  const listQueries = queryClient
-    .getQueryCache()
-    .findAll({
-      predicate: query =>
-        Boolean(query.state.data?.pages?.some(page => page.items.some(isRemoved))),
-    });
-
-  for (const { queryKey } of listQueries) {
-    updateLists(queryClient, `/${queryKey.join('/')}`, items =>
-      items.filter(item => !isRemoved(item)),
-    );
-  }
+  removeCards(queryClient, memberIds);
   queryClient.resetQueries({
     predicate: ({ queryKey }) => queryKey[2] === 'members' && memberIds.includes(queryKey[3]),
   });
-  if (listQueries.length > 0) {
-    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === 'explore' });
-  }
 }

@@ -13,10 +13,10 @@ import { useFilters } from '../useFilters';
 
 const PREFETCH_COUNT = 4;
 
-function EndOfResults({ filters, onSave }) {
+function EndOfResults({ filters, onWiden }) {
   const { t, formatDistance } = useLocale();
   const { units } = useAccount();
-  const widen = useAction(onSave);
+  const widen = useAction(onWiden);
   if (!filters?.maxKm)
     return (
       <EmptyState
@@ -40,7 +40,7 @@ function EndOfResults({ filters, onSave }) {
         variant="soft"
         label={label}
         isLoading={widen.isPending}
-        onPress={() => widen.run({ ...filters, maxKm })}
+        onPress={() => widen.run(maxKm)}
       />
     </EmptyState>
   );
@@ -51,7 +51,7 @@ export function Discover({ navigation }) {
   const { images } = usePlatform();
   const profile = useActiveProfile();
   const candidates = useApiList(`${profile.path}/discover`);
-  const { filtersQuery, saveFilters } = useFilters(profile);
+  const { filtersQuery, saveFilters, widenDistance } = useFilters(profile);
   const filters = filtersQuery.data;
   const [isFiltering, setIsFiltering] = useState(false);
   const listRef = useRef(null);
@@ -99,7 +99,7 @@ export function Discover({ navigation }) {
         rowHeight={440}
         renderItem={renderCard}
         onViewableItemsChanged={prefetchNextPhotos}
-        end={<EndOfResults filters={filters} onSave={saveFilters} />}
+        end={<EndOfResults filters={filters} onWiden={widenDistance} />}
         empty={
           <EmptyState
             icon="search-outline"

@@ -3,13 +3,13 @@ import { useApiQuery, useServices } from '../../../hooks';
 import { ignoreError } from '../../../services/ignoreError';
 import { useChatState } from '../../chats';
 import { InterestAction } from '../../interests';
-import { ProfileView } from '../../members';
+import { BrowseButton, findCachedCard, ProfileView, removeCards } from '../../members';
 import { SafetyMenu } from '../../safety';
 import { useActiveProfile } from '../../session';
 
-export function ProfileDetail({ route }) {
+export function ProfileDetail({ navigation, route }) {
   const { memberId, chatId } = route.params;
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const profile = useActiveProfile();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const path = `${profile.path}/members/${memberId}`;
@@ -22,7 +22,13 @@ export function ProfileDetail({ route }) {
     staleTime: 0,
     ...(isRevealed && { params: { chatId }, gcTime: 0 }),
   });
-  const member = query.data;
+  const member = query.data ?? findCachedCard(queryClient, { profilePath: profile.path, memberId });
+  const isGone = query.error?.code === 'profile_unavailable';
+
+  // No event announces a pause, and a removal can be missed while offline.
+  useEffect(() => {
+    if (isGone) removeCards(queryClient, [memberId]);
+  }, [isGone, queryClient, memberId]);
 
   useEffect(() => {
     api.post(`${path}/visit`).catch(ignoreError);
@@ -33,13 +39,16 @@ export function ProfileDetail({ route }) {
       <ProfileView
         query={query}
         viewer={profile}
-        footer={member && <InterestAction member={member} />}
+        card={member}
+        footer={member && 'interestStatus' in member && <InterestAction member={member} />}
+        goneAction={<BrowseButton />}
         onOpenMenu={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && member && (
         <SafetyMenu
           member={member}
           chatId={member.chatId ?? undefined}
+          onBlock={() => navigation.isFocused() && navigation.goBack()}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -1,19 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import {
-  Button,
-  EmptyState,
-  Gradient,
-  PagedList,
-  Photo,
-  Tag,
-  Touchable,
-  Wrap,
-} from '../../../components';
+import { EmptyState, Gradient, PagedList, Photo, Tag, Touchable, Wrap } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { radii } from '../../../theme';
-import { CreatorLine, MemberName } from '../../members';
+import { BrowseButton, CreatorLine, MemberName } from '../../members';
 import { useActiveProfile } from '../../session';
 
 const ICONS = { likes: 'heart', visits: 'eye', interests: 'mail', liked: 'heart' };
@@ -67,7 +58,6 @@ function EntryTile({ entry: { member, teaserUri, occurredAt, isNew }, icon, onPr
 /** Two columns of one Explore list: members when it is unlocked, and teasers when it is not. */
 export function EntryGrid({ listName, list, onPressTeaser }) {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const { context, firstName: name } = useActiveProfile();
   const icon = ICONS[listName];
 
@@ -87,11 +77,7 @@ export function EntryGrid({ listName, list, onPressTeaser }) {
           title={t('explore.emptyTitle')}
           message={t(`explore.empty.${listName}`, { context, name })}
         >
-          <Button
-            variant="soft"
-            label={t('discover.browse')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
-          />
+          <BrowseButton />
         </EmptyState>
       }
     />

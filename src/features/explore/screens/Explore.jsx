@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { EXPLORE_LISTS } from '@rifqa/rules';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import styled from 'styled-components/native';
 import {
   Button,
@@ -13,42 +12,23 @@ import {
   TabHeader,
   Text,
 } from '../../../components';
-import { useApiList, useApiQuery, useLocale, useServices } from '../../../hooks';
-import { ignoreError } from '../../../services/ignoreError';
-import { toQueryKey } from '../../../services/queryCache';
+import { useLocale } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { ProfileSwitchButton } from '../../family';
 import { useAccount, useActiveProfile } from '../../session';
 import { EntryGrid } from '../components/EntryGrid';
+import { useExploreList } from '../useExploreList';
 
 const Offer = styled(Card)`
   margin: -${spacing.lg}px ${spacing.md}px 12px;
 `;
-
-/** Reloads a list on each visit and then marks it seen, so that its "New" marks show once. */
-function useSeenMark(explorePath, listName) {
-  const { api, queryClient } = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      queryClient
-        .invalidateQueries(
-          { queryKey: toQueryKey(explorePath) },
-          { throwOnError: true, cancelRefetch: false },
-        )
-        .then(() => api.post(`${explorePath}/${listName}/seen`))
-        .catch(ignoreError);
-    }, [api, queryClient, explorePath, listName]),
-  );
-}
 
 export function Explore({ navigation }) {
   const { t } = useLocale();
   const { isPremium } = useAccount();
   const { path, context, firstName: name } = useActiveProfile();
   const [listName, setListName] = useState(EXPLORE_LISTS[0]);
-  const counts = useApiQuery(`${path}/explore`).data;
-  const list = useApiList(`${path}/explore/${listName}`);
-  useSeenMark(`${path}/explore`, listName);
+  const { counts, list } = useExploreList(`${path}/explore`, listName);
 
   const segments = EXPLORE_LISTS.map(value => ({
     value,

@@ -37,7 +37,7 @@ export function InterestAction({ member }) {
           isLoading={!receivedInterest}
           onPress={() => sheet.open('answer')}
         />
-        {sheet.name === 'answer' && (
+        {sheet.name === 'answer' && receivedInterest && (
           <Sheet
             title={member.firstName}
             footer={<AnswerButtons interestId={receivedInterest.id} member={member} />}

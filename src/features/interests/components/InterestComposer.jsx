@@ -14,17 +14,9 @@ import {
 import { useLocale, useSchemaForm } from '../../../hooks';
 import { UpgradeSheet } from '../../premium';
 import { useActiveProfile } from '../../session';
+import { listOpeners } from '../openers';
 import { useAllowanceText } from '../useAllowance';
 import { useInterestRequests } from '../useInterestRequests';
-
-/** An opener is offered only when what it says is true of the two profiles. */
-const listOpeners = (profile, member) =>
-  [
-    'general',
-    member.profession && 'profession',
-    profile.faithLevel === 'practicing' && member.faithLevel === 'practicing' && 'faith',
-    profile.city.name === member.city.name && 'city',
-  ].filter(Boolean);
 
 /** `onClose` receives the text that was typed and not sent. */
 export function InterestComposer({ member, initialMessage, onClose }) {

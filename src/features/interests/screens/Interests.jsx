@@ -1,6 +1,7 @@
-import { Button, EmptyState, PagedList, Screen, Segments, TabHeader } from '../../../components';
+import { EmptyState, PagedList, Screen, Segments, TabHeader } from '../../../components';
 import { useApiList, useLocale } from '../../../hooks';
 import { ProfileSwitchButton } from '../../family';
+import { BrowseButton } from '../../members';
 import { useActiveProfile } from '../../session';
 import { InterestCard } from '../components/InterestCard';
 import { useAllowanceText } from '../useAllowance';
@@ -22,11 +23,7 @@ export function Interests({ navigation, route }) {
       title={t(`interests.empty.${direction}.title`)}
       message={t(`interests.empty.${direction}.message`)}
     >
-      <Button
-        variant="soft"
-        label={t('discover.browse')}
-        onPress={() => navigation.navigate('Discover')}
-      />
+      <BrowseButton />
     </EmptyState>
   );
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -18,10 +19,16 @@ export function LikeButton({ member, size = 50, style }) {
   const scale = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
+  // The scope sends requests in turn, so that the last of several quick taps decides.
+  const { mutateAsync: sendRequest } = useMutation({
+    mutationFn: request => api.request(request),
+    scope: { id: 'likes' },
+  });
+
   const setLike = useAction(async ({ memberId, isLiked }) => {
     updateMember(queryClient, { profilePath, memberId, changes: { isLiked } });
     try {
-      await api.request({
+      await sendRequest({
         method: isLiked ? 'put' : 'delete',
         url: `${profilePath}/members/${memberId}/like`,
       });

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 import styled from 'styled-components/native';
 import { Center, Photo, PhotoViewer, Row, Tag } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii } from '../../../theme';
-
-const HEIGHT_PER_WIDTH = 1;
 
 const Captions = styled(Center)`
   position: absolute;
@@ -31,12 +29,10 @@ const Dot = styled.View`
   background-color: ${colors.surface};
 `;
 
-export function PhotoCarousel({ photos }) {
+export function PhotoCarousel({ photos, size }) {
   const { t } = useLocale();
-  const { width } = useWindowDimensions();
   const [activeIndex, setActiveIndex] = useState(0);
   const [isViewing, setIsViewing] = useState(false);
-  const size = { width, height: width * HEIGHT_PER_WIDTH };
   const openViewer = () => setIsViewing(true);
   // Unlike a press, this gesture fails once the finger moves, so a swipe opens nothing.
   const tap = useTapGesture({ runOnJS: true, maxDistance: 8, onActivate: openViewer });
@@ -69,7 +65,11 @@ export function PhotoCarousel({ photos }) {
           <Tag isLarge tone="scrim" icon="eye-off-outline" label={t('member.photosPrivate')} />
         )}
         {photos.length > 1 && (
-          <Dots>
+          <Dots
+            accessible
+            role="img"
+            aria-label={t('photos.position', { number: activeIndex + 1, total: photos.length })}
+          >
             {photos.map((photo, index) => (
               <Dot key={photo.cardUrl} $isActive={index === activeIndex} />
             ))}

@@ -1,17 +1,17 @@
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {
-  BackButton,
   Column,
   EmptyState,
+  ErrorBar,
   Flex,
   Footer,
   Heading,
-  IconButton,
   LoadError,
   Notice,
   Row,
-  Screen,
   ScrollScreen,
   Skeleton,
   Tag,
@@ -26,6 +26,7 @@ import { LikeButton } from './LikeButton';
 import { CreatorLine } from './MemberLines';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ProfileFacts } from './ProfileFacts';
+import { HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
 
 const LIKE_POSITION = { position: 'absolute', top: -30, end: 28 };
 const FOOTER_STYLE = [shadows.card, { backgroundColor: colors.surface }];
@@ -37,15 +38,6 @@ const Panel = styled(Column)`
   border-top-left-radius: ${radii.panel}px;
   border-top-right-radius: ${radii.panel}px;
   background-color: ${colors.page};
-`;
-
-const Controls = styled(Row)`
-  pointer-events: box-none;
-  position: absolute;
-  top: 12px;
-  right: ${spacing.md}px;
-  left: ${spacing.md}px;
-  justify-content: space-between;
 `;
 
 function Introduction({ member }) {
@@ -69,65 +61,76 @@ function Introduction({ member }) {
   );
 }
 
-function MissingProfile({ query: { error, refetch } }) {
+function MissingProfile({ query: { error, refetch }, goneAction }) {
   const { t } = useLocale();
   if (!error) return <Skeleton height={300} count={2} />;
   if (error.code !== 'profile_unavailable') return <LoadError error={error} onRetry={refetch} />;
   return (
-    <EmptyState
-      icon="leaf-outline"
-      title={t('member.goneTitle')}
-      message={t('member.goneMessage')}
-    />
+    <EmptyState icon="leaf-outline" title={t('member.goneTitle')} message={t('member.goneMessage')}>
+      {goneAction}
+    </EmptyState>
   );
 }
 
-/** The whole profile that `query` loads. With a `viewer`, it can be liked and is compared to theirs. */
-export function ProfileView({ query, viewer, footer, onOpenMenu }) {
+/** The part of a profile that its card does not hold. */
+function Details({ query: { data: member, error, refetch }, viewer }) {
   const { t } = useLocale();
-  const member = query.data;
+  if (!member)
+    return error ? <ErrorBar error={error} onRetry={refetch} /> : <Skeleton height={104} />;
+
+  const comparison = viewer && compareProfiles(viewer, member);
+  return (
+    <>
+      {member.isSupervised && (
+        <Notice
+          tone="wali"
+          icon="shield-checkmark"
+          message={t('member.supervised', { name: member.firstName })}
+        />
+      )}
+      {viewer && <InCommon viewer={viewer} member={member} comparison={comparison} />}
+      <ProfileFacts member={member} sharedFields={comparison?.sharedFields} />
+    </>
+  );
+}
+
+/**
+ * The whole profile that `query` loads, starting from its `card` if there is one. With a `viewer`,
+ * it can be liked and is compared to theirs. `goneAction` shows when the profile has gone.
+ */
+export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMenu }) {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [isOverPhoto, setIsOverPhoto] = useState(true);
+  const member = query.data ?? card;
   if (!member || query.error?.code === 'profile_unavailable') {
     return (
       <ScrollScreen>
-        <MissingProfile query={query} />
+        <MissingProfile query={query} goneAction={goneAction} />
       </ScrollScreen>
     );
   }
 
-  const comparison = viewer && compareProfiles(viewer, member);
+  const photos = member.photos ?? [member.photo].filter(Boolean);
+  const photoEndOffset = width - radii.panel - HEADER_HEIGHT;
   return (
-    <Screen background="page">
-      <Flex>
-        <ScrollView tabIndex={0}>
-          <PhotoCarousel photos={member.photos} />
-          <Panel>
-            <Introduction member={member} />
-            {viewer && <LikeButton member={member} size={60} style={LIKE_POSITION} />}
-            {member.isSupervised && (
-              <Notice
-                tone="wali"
-                icon="shield-checkmark"
-                message={t('member.supervised', { name: member.firstName })}
-              />
-            )}
-            {viewer && <InCommon viewer={viewer} member={member} comparison={comparison} />}
-            <ProfileFacts member={member} sharedFields={comparison?.sharedFields} />
-          </Panel>
-        </ScrollView>
-        <Controls>
-          <BackButton variant="scrim" size={44} />
-          {onOpenMenu && (
-            <IconButton
-              variant="scrim"
-              size={44}
-              icon="ellipsis-horizontal"
-              label={t('common.more')}
-              onPress={onOpenMenu}
-            />
+    <Flex style={{ backgroundColor: colors.page }}>
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsOverPhoto(nativeEvent.contentOffset.y < photoEndOffset)}
+      >
+        <PhotoCarousel photos={photos} size={{ width, height: width + insets.top }} />
+        <Panel>
+          <Introduction member={member} />
+          {viewer && 'isLiked' in member && (
+            <LikeButton member={member} size={60} style={LIKE_POSITION} />
           )}
-        </Controls>
-      </Flex>
+          <Details query={query} viewer={viewer} />
+        </Panel>
+      </ScrollView>
+      <ProfileHeader member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
       {footer && <Footer style={FOOTER_STYLE}>{footer}</Footer>}
-    </Screen>
+    </Flex>
   );
 }

@@ -1,6 +1,8 @@
 import { LIMITS, reportSchema } from '@rifqa/rules';
+import { useState } from 'react';
 import {
   CheckboxField,
+  ConfirmSheet,
   OptionField,
   Sheet,
   showBanner,
@@ -12,9 +14,10 @@ import {
 import { useLocale, useSchemaForm, useServices } from '../../../hooks';
 
 /** Posts a report of `member` to `path`. A `chatId` attaches that chat's last messages. */
-export function ReportSheet({ member, path, chatId, canBlock, onClose }) {
+export function ReportSheet({ member, path, chatId, canBlock, onBlock, onClose }) {
   const { t } = useLocale();
   const { api } = useServices();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const reasons = useChoiceOptions('reportReason', member.gender);
   const form = useSchemaForm({
     schema: reportSchema,
@@ -22,26 +25,15 @@ export function ReportSheet({ member, path, chatId, canBlock, onClose }) {
     async onSubmit(report) {
       await api.post(path, { ...report, chatId });
       onClose();
+      if (report.alsoBlock) onBlock();
       showBanner({ icon: 'shield-checkmark-outline', title: t('report.sent') });
     },
   });
   const { control } = form;
+  const requestClose = () => (form.getValues('details').trim() ? setIsDiscarding(true) : onClose());
 
-  return (
-    <Sheet
-      title={t('report.title')}
-      footer={<SubmitButton form={form} label={t('report.send')} />}
-      onClose={onClose}
-    >
-      <Text color="textSecondary">{chatId ? t('report.chatMessage') : t('report.message')}</Text>
-      <OptionField control={control} name="reason" label={t('report.title')} options={reasons} />
-      <TextField
-        multiline
-        control={control}
-        name="details"
-        label={t('report.details')}
-        characterLimit={LIMITS.reportLength}
-      />
+  const footer = (
+    <>
       {canBlock && (
         <CheckboxField
           control={control}
@@ -49,6 +41,33 @@ export function ReportSheet({ member, path, chatId, canBlock, onClose }) {
           label={t('report.alsoBlock', { name: member.firstName })}
         />
       )}
-    </Sheet>
+      <SubmitButton form={form} label={t('report.send')} />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet title={t('report.title')} footer={footer} onClose={requestClose}>
+        <Text color="textSecondary">{chatId ? t('report.chatMessage') : t('report.message')}</Text>
+        <OptionField control={control} name="reason" label={t('report.title')} options={reasons} />
+        <TextField
+          multiline
+          control={control}
+          name="details"
+          label={t('report.details')}
+          characterLimit={LIMITS.reportLength}
+        />
+      </Sheet>
+      {isDiscarding && (
+        <ConfirmSheet
+          isDanger
+          title={t('profile.discardTitle')}
+          message={t('profile.discardMessage')}
+          confirmLabel={t('common.discard')}
+          onConfirm={onClose}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,17 +1,25 @@
 import { View } from 'react-native';
 import { ListRow, Sheet } from '../../../components';
-import { useLocale, useSheet } from '../../../hooks';
+import { useLocale, useServices, useSheet } from '../../../hooks';
+import { removeMembers } from '../../members';
 import { useActiveProfile } from '../../session';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
 
 /** The menu of a profile, an interest or a chat: any rows in `children`, then Report and Block. */
-export function SafetyMenu({ member, chatId, onClose, children }) {
+export function SafetyMenu({ member, chatId, onBlock, onClose, children }) {
   const { t } = useLocale();
+  const { queryClient } = useServices();
   const profile = useActiveProfile();
   const sheet = useSheet();
   const memberPath = `${profile.path}/members/${member.id}`;
   const canBlock = !member.hasLeft;
+
+  // The server announces the block too, but the socket may be down.
+  function handleBlock() {
+    onBlock?.();
+    removeMembers(queryClient, [member.id]);
+  }
 
   if (sheet.name === 'report') {
     return (
@@ -20,12 +28,20 @@ export function SafetyMenu({ member, chatId, onClose, children }) {
         path={`${memberPath}/report`}
         chatId={chatId}
         canBlock={canBlock}
+        onBlock={handleBlock}
         onClose={onClose}
       />
     );
   }
   if (sheet.name === 'block')
-    return <BlockSheet member={member} path={`${memberPath}/block`} onClose={onClose} />;
+    return (
+      <BlockSheet
+        member={member}
+        path={`${memberPath}/block`}
+        onBlock={handleBlock}
+        onClose={onClose}
+      />
+    );
   return (
     <Sheet title={member.firstName ?? t('member.left')} onClose={onClose}>
       <View>

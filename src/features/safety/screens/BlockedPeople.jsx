@@ -1,12 +1,13 @@
 import { Button, EmptyState, ListRow, PagedList, Screen, ScreenHeader } from '../../../components';
 import { useAction, useApiList, useLocale, useServices } from '../../../hooks';
+import { reloadAll } from '../../../services/queryCache';
 
 function BlockRow({ block }) {
   const { t, formatDate } = useLocale();
-  const { api, refreshQueries } = useServices();
+  const { api, queryClient } = useServices();
   const unblock = useAction(async blockId => {
     await api.delete(`/account/blocks/${blockId}`);
-    await refreshQueries();
+    await reloadAll(queryClient);
   });
 
   return (
@@ -36,7 +37,7 @@ export function BlockedPeople() {
       <PagedList
         list={blocks}
         rowHeight={56}
-        renderItem={({ item }) => <BlockRow block={item} />}
+        renderItem={({ item }) => <BlockRow key={item.id} block={item} />}
         empty={
           <EmptyState
             icon="ban-outline"
