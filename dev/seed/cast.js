@@ -46,7 +46,7 @@ const MEMBERS = {
     createdFor: 'daughter',
     profession: 'Pharmacist',
     city: CITIES.bradford,
-    position: { lat: 53.82, lng: -1.62 },
+    position: { lat: 53.832, lng: -1.604 },
   }),
   idris: describeMan('Idris', 30, { isVerified: false, profession: 'Teacher' }),
   bilal: describeMan('Bilal', 29, {

@@ -23,6 +23,6 @@ export function readCatalog(language, catalogName) {
 /** Returns the text of all code and templates under `directory`. */
 export const readSources = directory =>
   readdirSync(resolveUrl(directory), { recursive: true })
-    .filter(path => /\.(jsx?|eta)$/.test(path))
+    .filter(path => /\.(m?js|jsx|eta)$/.test(path))
     .map(path => readFileSync(resolveUrl(`${directory}/${path}`), 'utf8'))
     .join('\n');

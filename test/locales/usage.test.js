@@ -9,7 +9,9 @@ const SOURCES = {
   app: readSources('src'),
   server: readSources('server/src') + readSources('server/templates'),
 };
-const ALL_WORDS = new Set([readSources('rules'), ...Object.values(SOURCES)].join().match(/\w+/g));
+const ALL_WORDS = new Set(
+  [readSources('rules'), readSources('tools'), ...Object.values(SOURCES)].join().match(/\w+/g),
+);
 
 const listBaseKeys = catalogName =>
   Object.keys(readCatalog('en', catalogName)).map(key =>

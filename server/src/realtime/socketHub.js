@@ -46,9 +46,8 @@ export async function startSocketHub(services) {
       for (const { socket } of getConnections()) socket.close(SOCKET_CLOSE_CODES.restarting);
     },
   });
-  const auditTimer = setInterval(() => {
-    auditConnections().catch(error => services.logger.warn({ err: error }, 'Socket audit failed'));
-  }, MINUTE_MS);
+  const logFailure = error => services.logger.warn({ err: error }, 'Socket bookkeeping failed');
+  const auditTimer = setInterval(() => auditConnections().catch(logFailure), MINUTE_MS);
 
   return {
     countConnections: accountId => getConnections([accountId]).length,
@@ -73,6 +72,7 @@ export async function startSocketHub(services) {
         accountId,
         getConnections([accountId]).concat({ socket, sessionId }),
       );
+      recordPresence(services, [accountId]).catch(logFailure);
       socket.on('close', () => {
         const remaining = getConnections([accountId]).filter(other => other.socket !== socket);
         if (remaining.length > 0) connectionsByAccountId.set(accountId, remaining);

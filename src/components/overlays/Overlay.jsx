@@ -2,6 +2,7 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'styled-components/native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { Flex } from '../layout';
 
@@ -31,6 +32,7 @@ export function Overlay({ label, onClose, children }) {
   const id = useId();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const theme = useTheme();
   const { topId, setOverlayIds } = useContext(OverlayStackContext);
 
   useBackButton(onClose, topId === id);
@@ -55,7 +57,7 @@ export function Overlay({ label, onClose, children }) {
           ]}
           {...getCoveredProps(topId !== id)}
         >
-          {children}
+          <ThemeProvider theme={theme}>{children}</ThemeProvider>
         </View>
       </NavigationContext>
     </Portal>

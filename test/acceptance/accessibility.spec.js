@@ -1,0 +1,23 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { createTourContext } from '../screens/tourContext.js';
+import { TOURS } from '../screens/tours/index.js';
+import { expect, test } from '../support/browser/fixtures.js';
+
+async function inspectScreen(page, name) {
+  // Legacy mode runs within the page, which has no frames, and skips opening a second one.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const seriousFaults = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+  expect.soft(seriousFaults, name).toEqual([]);
+}
+
+for (const [tourName, runTour] of Object.entries(TOURS)) {
+  test(`axe finds no serious fault on the ${tourName} screens`, async ({ server, openPhone }) => {
+    test.slow();
+    await runTour(createTourContext({ server, openPhone, inspectScreen }));
+  });
+}

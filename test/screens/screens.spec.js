@@ -1,0 +1,42 @@
+import { expect, test } from '../support/browser/fixtures.js';
+import { createTourContext } from './tourContext.js';
+import { TOURS } from './tours/index.js';
+
+const { SCREEN_LANGUAGES = 'en', SCREEN_SIZE = '390x844', TEXT_SCALE = '1' } = process.env;
+const [width, height] = SCREEN_SIZE.split('x').map(Number);
+
+// The browser has no system text size. Icons do not scale, and the tab bar's labels are capped.
+const TEXT_SCALE_STYLE = `
+  :is(div, h1, input, textarea)[style*='font-size']:not([style*='Ionicons'], [role=tablist]:last-child *) {
+    zoom: ${TEXT_SCALE};
+  }`;
+
+/** Runs in the page. Returns each text that crosses the side of the screen. */
+const findOverflowingTexts = () =>
+  [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
+    .filter(element => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < -1 || right > window.innerWidth + 1;
+    })
+    .map(element => element.textContent);
+
+for (const language of SCREEN_LANGUAGES.split(',')) {
+  for (const [tourName, runTour] of Object.entries(TOURS)) {
+    test(`${tourName} screens in ${language}`, async ({ server, openPhone }) => {
+      async function inspectScreen(page, name) {
+        await page.addStyleTag({ content: TEXT_SCALE_STYLE });
+        await page.screenshot({ path: `build/screens/${language}/${tourName}-${name}.png` });
+        expect.soft(await page.evaluate(findOverflowingTexts), name).toEqual([]);
+      }
+      await runTour(
+        createTourContext({
+          server,
+          openPhone,
+          language,
+          viewport: { width, height },
+          inspectScreen,
+        }),
+      );
+    });
+  }
+}
