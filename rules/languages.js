@@ -9,7 +9,7 @@ export const LANGUAGE_NAMES = {
   ms: 'Bahasa Melayu',
   tr: 'Türkçe',
   az: 'Azərbaycanca',
-  uz: 'Oʻzbekcha',
+  uz: 'O‘zbekcha',
   kk: 'Қазақша',
   ru: 'Русский',
   bn: 'বাংলা',
