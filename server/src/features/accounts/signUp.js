@@ -27,8 +27,9 @@ async function sendVerificationEmail(services, account) {
 
 export async function signUp(services, { email, password, language, units, device }, ip) {
   await limitEmailRequest(services, email, ip);
+  // Outside the transaction, so that no database connection waits for the password's hash.
+  const account = await insertAccount(services, { email, password, language, units });
   return runInTransaction(services, async transaction => {
-    const account = await insertAccount(transaction, { email, password, language, units });
     await sendVerificationEmail(transaction, account);
     return createSession(transaction, account.id, device);
   });

@@ -2,6 +2,7 @@ import { LIMITS, Refusal } from '@rifqa/rules';
 import sharp from 'sharp';
 
 const CARD_SIZE = { width: 900, height: 1200 };
+const JPEG_OPTIONS = { quality: 80 };
 const THUMBNAIL_EDGE = 240;
 const BLUR_SOURCE_EDGE = 16;
 const TEASER_SOURCE_EDGE = 4;
@@ -13,8 +14,8 @@ const HEADER_BYTES = 64;
 // Every upload is different, so the operation cache would only hold memory.
 sharp.cache(false);
 
-/** Returns upright pixels with no metadata. Only decoding shows that a file is a valid image. */
-async function decodeImage(bytes) {
+/** Returns an upright JPEG with no metadata. Only decoding shows that a file is a valid image. */
+async function normalizeImage(bytes) {
   if (HEIC_HEADER.test(bytes.toString('latin1', 0, HEADER_BYTES))) throw new Refusal('image_heic');
   const refuseUnreadable = () => Promise.reject(new Refusal('image_unreadable'));
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
@@ -30,7 +31,7 @@ async function decodeImage(bytes) {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .raw()
+    .jpeg(JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUnreadable);
 }
@@ -38,11 +39,11 @@ async function decodeImage(bytes) {
 const openPixels = ({ data, info: { width, height, channels } }) =>
   sharp(data, { raw: { width, height, channels } });
 
-const encodeJpeg = image => image.jpeg({ quality: 80 }).toBuffer();
+const encodeJpeg = image => image.jpeg(JPEG_OPTIONS).toBuffer();
 
 /** Enlarges a copy of at most `sourceEdge` pixels a side, so no finer detail can be recovered. */
-async function renderBlurred(pixels, sourceEdge, outputEdge) {
-  const source = await openPixels(pixels)
+async function renderBlurred(full, sourceEdge, outputEdge) {
+  const source = await sharp(full.data)
     .resize(sourceEdge, sourceEdge, { fit: 'inside' })
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -53,41 +54,41 @@ async function renderBlurred(pixels, sourceEdge, outputEdge) {
   );
 }
 
-async function renderPreviewUri(pixels, sourceEdge) {
-  const jpeg = await renderBlurred(pixels, sourceEdge, 96);
+async function renderPreviewUri(full, sourceEdge) {
+  const jpeg = await renderBlurred(full, sourceEdge, 96);
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
 /** A square from the upper part of a portrait, where the face usually is. */
-function renderThumbnail(pixels) {
-  const { width, height } = pixels.info;
+function renderThumbnail(full) {
+  const { width, height } = full.info;
   const edge = Math.min(width, height);
   const offset = { left: Math.floor((width - edge) / 2), top: Math.floor((height - edge) / 3) };
   return encodeJpeg(
-    openPixels(pixels)
+    sharp(full.data)
       .extract({ ...offset, width: edge, height: edge })
       .resize(Math.min(edge, THUMBNAIL_EDGE)),
   );
 }
 
-const renderCard = pixels =>
-  encodeJpeg(openPixels(pixels).resize({ ...CARD_SIZE, fit: 'outside', withoutEnlargement: true }));
+const renderCard = full =>
+  encodeJpeg(sharp(full.data).resize({ ...CARD_SIZE, fit: 'outside', withoutEnlargement: true }));
 
 /** Returns the renditions and the preview that an image needs for `purpose`. */
 export async function processImage(bytes, purpose) {
-  const pixels = await decodeImage(bytes);
-  const renditions = { full: await encodeJpeg(openPixels(pixels)) };
+  const full = await normalizeImage(bytes);
+  const renditions = { full: full.data };
   const image = { contentType: 'image/jpeg', renditions };
   if (purpose === 'selfie') return image;
   if (purpose === 'chat_photo') {
-    return { ...image, previewUri: await renderPreviewUri(pixels, BLUR_SOURCE_EDGE) };
+    return { ...image, previewUri: await renderPreviewUri(full, BLUR_SOURCE_EDGE) };
   }
 
   const [card, thumbnail, blurred, previewUri] = await Promise.all([
-    renderCard(pixels),
-    renderThumbnail(pixels),
-    renderBlurred(pixels, BLUR_SOURCE_EDGE, 320),
-    renderPreviewUri(pixels, TEASER_SOURCE_EDGE),
+    renderCard(full),
+    renderThumbnail(full),
+    renderBlurred(full, BLUR_SOURCE_EDGE, 320),
+    renderPreviewUri(full, TEASER_SOURCE_EDGE),
   ]);
   return { ...image, previewUri, renditions: { ...renditions, card, thumbnail, blurred } };
 }

@@ -4,6 +4,7 @@ import { object, string } from 'yup';
 import { requireViewableMedia } from '../../access/media.js';
 import { PUBLIC } from '../../http/authorize.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
+import { readUpload } from './readUpload.js';
 import { sendBytes } from './sendBytes.js';
 import { createUrlSigner, decodeUrlToken } from './signedUrls.js';
 import { storeUpload } from './uploads.js';
@@ -11,15 +12,6 @@ import { storeUpload } from './uploads.js';
 const renditionSchema = object({
   rendition: string().oneOf(['full', 'card', 'thumbnail', 'blurred']).default('full'),
 });
-
-async function readUpload(request) {
-  try {
-    const file = await request.file();
-    return { purpose: file?.fields.purpose?.value, bytes: await file?.toBuffer() };
-  } catch (error) {
-    throw new Refusal(error.statusCode === 413 ? 'too_large' : 'invalid', { field: 'file' });
-  }
-}
 
 export async function registerMediaRoutes(app, { services }) {
   await app.register(multipart, {

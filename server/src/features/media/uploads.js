@@ -1,8 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@rifqa/rules';
+import PQueue from 'p-queue';
 import sql from 'sql-template-tag';
 import { buildValues } from '../../database/statements.js';
 import { processImage } from './images.js';
 import { processVoiceNote } from './voiceNotes.js';
+
+export const MAX_WAITING_IMAGES = 32;
+
+// A decoded image is far larger than its file, so decoding one at a time bounds the memory.
+const imageQueue = new PQueue({ concurrency: 1 });
+
+function enqueueImage(bytes, purpose) {
+  if (imageQueue.size >= MAX_WAITING_IMAGES) throw new Refusal('rate_limited');
+  return imageQueue.add(() => processImage(bytes, purpose));
+}
 
 /** The row is written first, so that the sweep finds the bytes of an interrupted upload. */
 async function insertMedia({ db, clock, mediaStore }, { renditions, ...fields }) {
@@ -21,7 +33,7 @@ async function insertMedia({ db, clock, mediaStore }, { renditions, ...fields })
 export async function storeUpload(services, { ownerAccountId, purpose, bytes }) {
   const content = await (purpose === 'voice'
     ? processVoiceNote(bytes)
-    : processImage(bytes, purpose));
+    : enqueueImage(bytes, purpose));
   return insertMedia(services, { ownerAccountId, purpose, ...content });
 }
 
