@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import { addMilliseconds, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 
@@ -59,16 +60,21 @@ export async function consumeRateLimit(services, name, subject) {
   if (rowCount === 0) await assertBelowRateLimit(services, name, subject, now);
 }
 
+/** One IPv6 client controls a whole /64, so limits count the network and not the address. */
+export const getNetwork = ip => rateLimit.normalizeIP(ip);
+
 // The narrow limit is consumed first, so that one IP address cannot exhaust an email's allowance.
 
 export async function limitSignIn(services, email, ip) {
-  await consumeRateLimit(services, 'signInByEmailAndIp', `${email} ${ip}`);
-  await consumeRateLimit(services, 'signInByIp', ip);
+  const network = getNetwork(ip);
+  await consumeRateLimit(services, 'signInByEmailAndIp', `${email} ${network}`);
+  await consumeRateLimit(services, 'signInByIp', network);
   await consumeRateLimit(services, 'signInByEmail', email);
 }
 
 export async function limitEmailRequest(services, email, ip) {
-  await consumeRateLimit(services, 'emailByRecipientAndIp', `${email} ${ip}`);
-  await consumeRateLimit(services, 'emailByIp', ip);
+  const network = getNetwork(ip);
+  await consumeRateLimit(services, 'emailByRecipientAndIp', `${email} ${network}`);
+  await consumeRateLimit(services, 'emailByIp', network);
   await consumeRateLimit(services, 'emailByRecipient', email);
 }

@@ -4,7 +4,7 @@ import { getPartnerId, requireReadableChat } from '../../access/chats.js';
 import { getResponsibleAccountId } from '../../access/profiles.js';
 import { runInTransaction } from '../../database/database.js';
 import { buildValues } from '../../database/statements.js';
-import { consumeRateLimit } from '../../security/rateLimits.js';
+import { consumeRateLimit, getNetwork } from '../../security/rateLimits.js';
 import { copyAsEvidence } from '../media/uploads.js';
 
 async function copyLastMessages(services, chatId, targetId) {
@@ -65,7 +65,7 @@ export async function reportMember(services, { reader, target, chatId, reason, d
 
 /** A report, by someone without an account, of a profile made without their consent. */
 export async function submitPublicReport(services, { email, firstName, city, details }, ip) {
-  await consumeRateLimit(services, 'publicReport', ip);
+  await consumeRateLimit(services, 'publicReport', getNetwork(ip));
   const record = {
     contactEmail: email,
     reason: 'no_consent',
