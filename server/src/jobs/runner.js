@@ -1,10 +1,11 @@
-import { Logger, run } from 'graphile-worker';
+import { Logger } from 'graphile-worker';
 import { sendAccountLink } from '../features/accounts/emailTokens.js';
 import { eraseRenditions } from '../features/media/attachments.js';
 import { sendAwayNotices } from '../features/notices/awayNotices.js';
 import { sendWaliDigests } from '../features/notices/waliNotices.js';
 import { refreshSubscriptions } from '../features/premium/subscriptions.js';
 import { deliverEmail } from '../mail/emails.js';
+import { startSupervisedRunner } from './supervisor.js';
 import { sweepExpiredData } from './sweep.js';
 
 const TASKS = {
@@ -38,8 +39,7 @@ export function startJobRunner(services, { runsSchedule }) {
     },
   ]);
 
-  return run({
-    pgPool: services.db.pool,
+  return startSupervisedRunner(services, {
     taskList: Object.fromEntries(taskEntries),
     crontab: runsSchedule ? CRONTAB : '\n',
     concurrency: 3,
