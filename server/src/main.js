@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@rifqa/rules';
 import dotenv from 'dotenv';
 import { migrateDatabase } from './database/migrate.js';
 import { createPostgresMediaStore } from './features/media/postgresMediaStore.js';
@@ -6,6 +7,31 @@ import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { startServer } from './server.js';
 import { parseSettings, SettingsError } from './settings.js';
+
+// Longer than an SMTP timeout, and shorter than the 30 s that Kubernetes waits before SIGKILL.
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+function closeOnSignals({ close, services: { logger } }) {
+  let isClosing = false;
+
+  function abortShutdown(error) {
+    logger.error({ err: error }, 'Shutdown failed');
+    process.exit(1);
+  }
+
+  // npm and a terminal each pass on Ctrl-C, so one signal can arrive twice.
+  function startShutdown(signal) {
+    if (isClosing) return;
+    isClosing = true;
+    logger.info({ signal }, 'Shutting down');
+    const timeoutError = new Error(`Shutdown took more than ${SHUTDOWN_TIMEOUT_MS} ms`);
+    setTimeout(abortShutdown, SHUTDOWN_TIMEOUT_MS, timeoutError);
+    close().then(() => process.exit(), abortShutdown);
+  }
+
+  process.on('SIGTERM', startShutdown);
+  process.on('SIGINT', startShutdown);
+}
 
 async function runServer() {
   dotenv.config({ quiet: true });
@@ -20,8 +46,7 @@ async function runServer() {
     createMediaStore: createPostgresMediaStore,
     receiptVerifiers: await createReceiptVerifiers({ settings, clock }),
   });
-  process.once('SIGTERM', server.close);
-  process.once('SIGINT', server.close);
+  closeOnSignals(server);
 }
 
 runServer().catch(error => {

@@ -3,7 +3,14 @@ import { DEADLOCK_DETECTED } from './errorCodes.js';
 
 const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEPALIVE_DELAY_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
+const SESSION_OPTIONS = [
+  // JIT compilation costs more than any of this server's queries takes to run.
+  '-c jit=off',
+  // Frees the locks of a server process that lost its network in mid-transaction.
+  '-c idle_in_transaction_session_timeout=60s',
+];
 
 // A birth date is a calendar date: parsing it into a Date would apply the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -31,8 +38,10 @@ export function createDatabase(databaseUrl, logger) {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // JIT compilation costs more than any of this server's queries takes to run.
-    options: '-c jit=off',
+    // Without keepalive, a query to a host that has vanished never ends.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    options: SESSION_OPTIONS.join(' '),
   });
   // An `error` event without a listener would end the process when PostgreSQL restarts.
   const logConnectionError = error => logger.warn({ err: error }, 'Database connection lost');

@@ -1,15 +1,17 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { ERROR_STATUSES, MINUTE_MS, parseInput, Refusal } from '@rifqa/rules';
+import { ERROR_STATUSES, MINUTE_MS, parseInput, Refusal, SECOND_MS } from '@rifqa/rules';
 import Fastify from 'fastify';
 import { registerPageSupport } from '../pages/pageSupport.js';
 import { registerSocketRoute } from '../realtime/routes.js';
 import { authorizeRequest } from './authorize.js';
+import { assertBodyWithinLimits, BODY_LIMITS } from './bodyLimits.js';
 import { toRefusal } from './errors.js';
 import { API_ROUTES, PAGE_ROUTES } from './routes.js';
+import { drainOnClose } from './shutdown.js';
 
-const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+const DRAIN_TIMEOUT_MS = 8 * SECOND_MS;
 
 function sendRefusal(error, request, reply) {
   const refusal = toRefusal(error, request.log);
@@ -21,11 +23,14 @@ export async function buildApp({ services, socketHub, plugins }) {
   const app = Fastify({
     loggerInstance: logger,
     trustProxy: settings.trustedProxies,
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: BODY_LIMITS.bytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: sendRefusal,
+    // A request that arrives on an open connection during shutdown is served like any other.
+    return503OnClosing: false,
   });
+  drainOnClose(app, DRAIN_TIMEOUT_MS);
 
   app.setValidatorCompiler(({ schema }) => input => {
     try {
@@ -54,6 +59,7 @@ export async function buildApp({ services, socketHub, plugins }) {
     reply.header('cache-control', 'no-store');
     await authorizeRequest(services, request);
   });
+  app.addHook('preValidation', async request => assertBodyWithinLimits(request.body));
 
   for (const plugin of [...plugins, ...API_ROUTES]) app.register(plugin, { services });
   app.register(registerSocketRoute, { services, socketHub });

@@ -5,7 +5,7 @@ import { PUBLIC } from '../../http/authorize.js';
 export async function registerSiteRoutes(app, { services }) {
   const { appId, appleTeamId, androidCertificateSha256 } = services.settings;
 
-  app.get('/health', { ...PUBLIC, logLevel: 'warn' }, async () => {
+  app.get('/health', { ...PUBLIC, logLevel: 'silent' }, async () => {
     await services.db.execute(sql`select`);
     return { status: 'ok' };
   });
