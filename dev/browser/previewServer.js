@@ -33,6 +33,11 @@ export async function buildPreview() {
 /** Serves the output of `buildPreview`. Resolves to its origin `url` and `close`. */
 export async function serveBuiltPreview({ port, apiUrl }) {
   return createHandle(
-    await preview({ configFile, preview: createServerOptions({ port, apiUrl }) }),
+    // Vite would log a proxy error for each socket that a closing page drops.
+    await preview({
+      configFile,
+      logLevel: 'silent',
+      preview: createServerOptions({ port, apiUrl }),
+    }),
   );
 }

@@ -2,6 +2,7 @@ import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { useLocale } from '../i18n/useLocale';
 import { colors, radii, spacing, SPRING } from '../theme';
 import { getDirectionSign } from './direction';
 import { Icon, IconTile } from './Icon';
@@ -25,12 +26,21 @@ const Value = styled(Text)`
 `;
 
 /** `accessory` replaces the chevron. Without `onPress` the row is not a control. */
-export function ListRow({ icon, label, description, value, isDanger, accessory, ...props }) {
+export function ListRow({
+  icon,
+  label,
+  labelLanguage,
+  description,
+  value,
+  isDanger,
+  accessory,
+  ...props
+}) {
   return (
     <Frame as={props.onPress ? undefined : View} {...props}>
       {typeof icon === 'string' ? <IconTile name={icon} /> : icon}
       <Flex>
-        <Text weight="semibold" color={isDanger ? 'danger' : 'text'}>
+        <Text weight="semibold" language={labelLanguage} color={isDanger ? 'danger' : 'text'}>
           {label}
         </Text>
         {description && (
@@ -84,22 +94,26 @@ const SectionCard = styled(Card)`
 
 const SectionTitle = styled(Heading)`
   padding: 0 ${spacing.xs}px;
+  letter-spacing: ${({ theme }) => (theme.hasCapitals ? 1 : 0)}px;
 `;
 
-export const ListSection = ({ title, children }) => (
-  <Column>
-    {title && (
-      <SectionTitle variant="small" color="textMuted">
-        {title}
-      </SectionTitle>
-    )}
-    <SectionCard>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
-    </SectionCard>
-  </Column>
-);
+export function ListSection({ title, children }) {
+  const { language } = useLocale();
+  return (
+    <Column>
+      {title && (
+        <SectionTitle variant="caption" color="textMuted" aria-label={title}>
+          {title.toLocaleUpperCase(language)}
+        </SectionTitle>
+      )}
+      <SectionCard>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </SectionCard>
+    </Column>
+  );
+}

@@ -35,7 +35,7 @@ export function ScrollScreen({ title, header, footer, scrollKey, children }) {
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <Footer
-            style={{ backgroundColor: colors[background] }}
+            style={{ paddingLeft: inset, paddingRight: inset, backgroundColor: colors[background] }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

@@ -1,30 +1,35 @@
 import { getTextDirection } from '@rifqa/rules';
 import { Text as NativeText, TextInput as NativeTextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { colors, TEXT_VARIANTS } from '../theme';
+import { colors, createTypography, TEXT_VARIANTS } from '../theme';
 import { getLayoutDirection } from './direction';
 
 const MAX_FONT_SCALE = 2;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
-function useFont(variant, weight) {
-  const { fonts, lineSpacing, textScale } = useTheme();
-  const fontSize = Math.round(TEXT_VARIANTS[variant].size * textScale);
+function useFont(variant, weight, language) {
+  const theme = useTheme();
+  const { fonts, lineSpacing } = language ? createTypography(language) : theme;
+  const fontSize = Math.round(TEXT_VARIANTS[variant].size * theme.textScale);
   const fontFamily = fonts[weight ?? TEXT_VARIANTS[variant].weight];
   return { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * lineSpacing) };
 }
 
-/** `color` names a theme colour. React Native mirrors `align` in a right-to-left layout. */
+/**
+ * `color` names a theme colour, and `language` selects a font other than the interface's. React
+ * Native mirrors `align` in a right-to-left layout.
+ */
 export function Text({
   variant = 'body',
   weight,
   color = 'text',
   align = 'left',
+  language,
   style,
   ...props
 }) {
   const textStyle = {
-    ...useFont(variant, weight),
+    ...useFont(variant, weight, language),
     flexShrink: 1,
     color: colors[color],
     textAlign: align,
@@ -43,6 +48,7 @@ export function UserText({ children, ...props }) {
   return (
     <Text
       align={direction === getLayoutDirection() ? 'left' : 'right'}
+      language={direction === 'rtl' ? 'ar' : undefined}
       style={{ writingDirection: direction }}
       {...props}
     >

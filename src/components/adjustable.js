@@ -5,7 +5,13 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A tap or a horizontal drag on a track. A vertical drag is left to the scroll view. */
 export const useScrubGesture = ({ onStart, onMove }) =>
   useCompetingGestures(
-    usePanGesture({ runOnJS: true, activeOffsetX: [-4, 4], onActivate: onStart, onUpdate: onMove }),
+    usePanGesture({
+      runOnJS: true,
+      activeOffsetX: [-4, 4],
+      failOffsetY: [-6, 6],
+      onActivate: onStart,
+      onUpdate: onMove,
+    }),
     useTapGesture({ runOnJS: true, onActivate: onStart }),
   );
 

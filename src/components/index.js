@@ -1,5 +1,5 @@
 export { getAdjustableProps, useScrubGesture } from './adjustable';
-export { showBanner } from './Banner';
+export { BannerHost, showBanner } from './Banner';
 export { Button } from './Button';
 export { Chip, ChipGroup } from './Chip';
 export { getDirectionSign, getLayoutDirection, getLeftToRightRow } from './direction';

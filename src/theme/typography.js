@@ -6,6 +6,8 @@ const defineTypeface = (family, lineSpacing, boldName = 'Bold') => ({
     bold: `${family}-${boldName}`,
   },
   lineSpacing,
+  // Letter spacing would break the joined letters of the other scripts.
+  hasCapitals: ['NunitoSans', 'Montserrat'].includes(family),
 });
 
 const DEFAULT_TYPEFACE = defineTypeface('NunitoSans', 1.37, 'ExtraBold');

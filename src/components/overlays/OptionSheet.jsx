@@ -30,6 +30,7 @@ export function OptionList({ label, options, value, onChange }) {
             role={role}
             aria-checked={isSelected}
             label={option.label}
+            labelLanguage={option.language}
             description={option.description}
             accessory={
               <Icon

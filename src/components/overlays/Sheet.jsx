@@ -1,5 +1,12 @@
-import { useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -83,6 +90,30 @@ function SheetPanel({ isTall, onClose, children }) {
   );
 }
 
+function SheetContent({ children }) {
+  const scrollRef = useRef(null);
+
+  // The keyboard shortens the sheet, which can push the focused field out of view.
+  function revealFocusedInput({ nativeEvent: { layout } }) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scrollRef.current.getInnerViewRef(),
+      (left, top, width, height) =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, top + height + spacing.lg - layout.height) }),
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_STYLE}
+      onLayout={revealFocusedInput}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** Mount it to open it. `label` names a sheet whose content shows its own title. */
 export function Sheet({ title, label = title, action, header, footer, isTall, onClose, children }) {
   return (
@@ -97,9 +128,7 @@ export function Sheet({ title, label = title, action, header, footer, isTall, on
           </TitleRow>
         )}
         {header && <View style={CONTENT_STYLE}>{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_STYLE}>
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         <Footer>{footer}</Footer>
       </SheetPanel>
     </Overlay>
