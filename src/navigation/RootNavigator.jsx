@@ -41,7 +41,8 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
-      key={key}
+      // Deleting the account can expire the session first, and must still end on Welcome.
+      key={isExpired ? 'expired' : key}
       ref={navigationRef}
       theme={THEME}
       direction={getLayoutDirection()}

@@ -75,9 +75,9 @@ function getStage(account) {
 
 export const WARD_SCREENS = { WaliChat, SuitorProfile };
 
-/** `key` changes, and navigation starts afresh, when the stage or the set of profiles does. */
+/** `key` changes, and navigation starts afresh, when the stage or the set of live profiles does. */
 export function getScreens(account) {
   const stage = getStage(account);
-  const profileIds = account?.profiles.map(profile => profile.id);
+  const profileIds = account?.profiles.filter(profile => !profile.isTakenDown).map(({ id }) => id);
   return { key: `${stage} ${profileIds}`, screens: SCREENS_BY_STAGE[stage] };
 }

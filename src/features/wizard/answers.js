@@ -14,6 +14,14 @@ export const createEmptyAnswers = language => ({
   position: null,
 });
 
+/** Returns `draft`, or an empty one if there is none or it is already one of `profiles`. */
+export function resumeDraft(draft, { profiles, language }) {
+  // A draft outlives its publication when the response to that request is lost.
+  const publishedKeys = profiles.flatMap(profile => profile.photos.map(photo => photo.key));
+  const isResumable = draft.answers?.photos.every(photo => !publishedKeys.includes(photo.key));
+  return isResumable ? draft : { stepName: 'creator', answers: createEmptyAnswers(language) };
+}
+
 /** Clears every answer that depends on the gender, if that changes. */
 export function changeGender(answers, gender) {
   if (gender === answers.gender) return answers;

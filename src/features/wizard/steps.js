@@ -16,7 +16,7 @@ import {
   photoListSchema,
 } from '../profile';
 import { hasWali } from './answers';
-import { CreatorStep, GenderStep } from './components/CreatorSteps';
+import { CreatorActions, CreatorStep, GenderStep } from './components/CreatorSteps';
 import { LocationActions, LocationStep } from './components/LocationStep';
 import { PhotosStep } from './components/PhotosStep';
 import { PreviewStep } from './components/PreviewStep';
@@ -28,7 +28,7 @@ const waliStepSchema = object({
 
 /** `Actions` replaces the Continue button of a step. */
 export const STEPS = {
-  creator: { schema: creatorSchema, Content: CreatorStep },
+  creator: { schema: creatorSchema, Content: CreatorStep, Actions: CreatorActions },
   gender: { schema: genderSchema, Content: GenderStep, Actions: () => null },
   photos: { schema: photoListSchema, Content: PhotosStep },
   basics: { schema: basicsSchema, Content: BasicsFields },

@@ -1,10 +1,9 @@
 import { getSubjectContext, normalizeEmail, normalizeLine } from '@rifqa/rules';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useStore } from 'zustand';
 import { useLocale, useSchemaForm, useServices } from '../../hooks';
 import { useAccount } from '../session';
-import { createEmptyAnswers, listStepNames } from './answers';
+import { listStepNames, resumeDraft } from './answers';
 import { publishProfile } from './publishProfile';
 import { STEPS } from './steps';
 
@@ -14,29 +13,34 @@ export function useWizard() {
   const services = useServices();
   const { wizardDraft, preferences, session } = services;
   const account = useAccount();
-  const stepName = useStore(wizardDraft, draft => draft.stepName ?? 'creator');
+  const [initialDraft] = useState(() =>
+    resumeDraft(wizardDraft.getState(), { profiles: account.profiles, language }),
+  );
+  const [stepName, setStepName] = useState(initialDraft.stepName);
 
   const form = useSchemaForm({
     schema: STEPS[stepName].schema,
-    defaultValues: wizardDraft.getState().answers ?? createEmptyAnswers(language),
+    defaultValues: initialDraft.answers,
     onSubmit: () => (stepName === 'preview' ? finishWizard() : continueWizard()),
   });
-  const { control, getValues, subscribe } = form;
+  const { control, getValues, reset, subscribe } = form;
+  const { isSubmitSuccessful } = form.formState;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => wizardDraft.setState({ answers: values }),
-      }),
-    [subscribe, wizardDraft],
-  );
+  useEffect(() => {
+    const saveDraft = () => wizardDraft.setState({ stepName, answers: getValues() });
+    saveDraft();
+    return subscribe({ formState: { values: true }, callback: saveDraft });
+  }, [stepName, getValues, subscribe, wizardDraft]);
+
+  // A submitted form validates on each keystroke, which the next step must not inherit.
+  useEffect(() => {
+    if (isSubmitSuccessful) reset(undefined, { keepValues: true });
+  }, [isSubmitSuccessful, reset]);
 
   function moveBy(stepCount) {
     const stepNames = [...listStepNames(getValues()), 'preview'];
-    // Resetting clears the errors, and stops validation on each keystroke until the next submit.
-    form.reset(getValues());
-    wizardDraft.setState({ stepName: stepNames[stepNames.indexOf(stepName) + stepCount] });
+    reset(getValues());
+    setStepName(stepNames[stepNames.indexOf(stepName) + stepCount]);
   }
 
   function continueWizard() {

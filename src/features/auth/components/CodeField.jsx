@@ -26,15 +26,17 @@ const Square = styled(Center)`
   background-color: ${({ $isFilled }) => ($isFilled ? colors.deepRose : colors.surface)};
 `;
 
-/** One input behind six squares, so that pasting and autofill work. */
-export function CodeField({ control, onComplete }) {
+/** One input behind six squares, so that pasting and autofill work. The last digit submits. */
+export function CodeField({ form }) {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control, name: 'code' });
+  const { field, fieldState } = useController({ control: form.control, name: 'code' });
 
   function changeCode(text) {
     const code = extractDigits(text).slice(0, LIMITS.codeLength);
-    field.onChange(code);
-    if (code.length === LIMITS.codeLength && code !== field.value) onComplete();
+    if (code === field.value) return;
+    // Unlike `field.onChange`, this does not validate an incomplete code.
+    form.reset({ code });
+    if (code.length === LIMITS.codeLength) form.submit();
   }
 
   return (

@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { useAction, useLocale, useSchemaForm, useServices } from '../../../hooks';
+import { isTransient } from '../../../services/refusals';
 import { colors } from '../../../theme';
 import { useAccount } from '../../session';
 import { ChangeEmailSheet } from '../components/ChangeEmailSheet';
@@ -30,14 +31,18 @@ export function VerifyEmail() {
     schema: verificationCodeSchema,
     defaultValues: { code: '' },
     async onSubmit(values) {
-      await api.post('/auth/verify-email', values);
+      await api.post('/auth/verify-email', values).catch(error => {
+        // A full field accepts no more digits, so a refused code is cleared.
+        if (!isTransient(error)) form.setValue('code', '');
+        throw error;
+      });
       await session.refreshAccount();
     },
   });
   const resend = useAction(async () => {
     await api.post('/auth/verify-email/resend');
     await session.refreshAccount();
-    form.reset();
+    form.reset({ code: '' });
     showBanner({ title: t('verifyEmail.resent') });
   });
 
@@ -76,7 +81,7 @@ export function VerifyEmail() {
           {t('verifyEmail.message', { email })}
         </Text>
       </Center>
-      <CodeField control={form.control} onComplete={form.submit} />
+      <CodeField form={form} />
       {form.isSubmitting && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.rose} />
       )}

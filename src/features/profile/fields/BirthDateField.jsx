@@ -1,6 +1,7 @@
 import { getLatestBirthDate, LIMITS, toCalendarDate } from '@rifqa/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { Column, FieldError, Flex, Icon, Sheet, Text, Touchable } from '../../../components';
 import { useLocale, usePlatform } from '../../../hooks';
@@ -17,6 +18,9 @@ const Trigger = styled(Touchable)`
   border-radius: ${radii.button}px;
   background-color: ${colors.tint};
 `;
+
+// Android's picker is a dialog of its own, which would open over an empty sheet.
+const PickerFrame = Platform.select({ android: ({ children }) => children, default: Sheet });
 
 export function BirthDateField({ control, context }) {
   const { t, language, formatCalendarDate } = useLocale();
@@ -52,7 +56,7 @@ export function BirthDateField({ control, context }) {
       </Trigger>
       <FieldError error={fieldState.error} context={context} />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
+        <PickerFrame title={label} onClose={() => setIsOpen(false)}>
           <views.DatePicker
             value={field.value}
             initialValue={getLatestBirthDate(INITIAL_AGE, now)}
@@ -65,7 +69,7 @@ export function BirthDateField({ control, context }) {
             onConfirm={confirmDate}
             onDismiss={() => setIsOpen(false)}
           />
-        </Sheet>
+        </PickerFrame>
       )}
     </Column>
   );

@@ -14,7 +14,7 @@ import {
   Touchable,
   Wrap,
 } from '../../../components';
-import { useLocale, useServices } from '../../../hooks';
+import { useApiQuery, useLocale, useServices } from '../../../hooks';
 import { colors, radii, TOUCH_TARGET } from '../../../theme';
 import { useFileUri } from '../../media';
 
@@ -73,9 +73,20 @@ function Upload({ file, onUploaded }) {
   );
 }
 
+/** An expired session erases the phone's files but keeps the draft, whose uploads then stand in. */
+function useUnsavedPhotoUri({ file, key }) {
+  const fileUri = useFileUri(file);
+  const { data } = useApiQuery(`/media/${key}`, {
+    params: { rendition: 'card' },
+    enabled: fileUri === null && Boolean(key),
+    gcTime: 0,
+  });
+  return fileUri ?? data?.url;
+}
+
 export function PhotoTile({ photo, label, isMain, onPress, onRemove, onUploaded }) {
   const { t } = useLocale();
-  const fileUri = useFileUri(photo.file);
+  const uri = useUnsavedPhotoUri(photo);
   return (
     <View>
       <Sortable.Touchable
@@ -87,7 +98,7 @@ export function PhotoTile({ photo, label, isMain, onPress, onRemove, onUploaded 
         onTap={onPress}
       >
         <Photo photo={photo.file ? null : photo} iconSize={36} style={TILE_SHAPE}>
-          {fileUri && <Image source={{ uri: fileUri }} style={StyleSheet.absoluteFill} />}
+          {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
           <Caption>{isMain && <Tag tone="scrim" label={t('photos.main')} />}</Caption>
         </Photo>
       </Sortable.Touchable>

@@ -39,13 +39,15 @@ export function PhotosField({ form, keepsLastPhoto }) {
   // Uploads finish at any time, so each change starts from the form's current value.
   const updatePhotos = change => field.onChange(change(form.getValues('photos')));
 
-  const addPhotos = useAction(async pickedPhotos => {
-    setIsPicking(false);
-    for (const pickedPhoto of pickedPhotos) {
-      const file = await uploads.storePhoto(pickedPhoto);
-      updatePhotos(current => [...current, { file }].slice(0, LIMITS.photosPerProfile));
-    }
+  const addPhoto = useAction(async pickedPhoto => {
+    const file = await uploads.storePhoto(pickedPhoto);
+    updatePhotos(current => [...current, { file }].slice(0, LIMITS.photosPerProfile));
   });
+
+  async function addPhotos(pickedPhotos) {
+    setIsPicking(false);
+    for (const pickedPhoto of pickedPhotos) await addPhoto.run(pickedPhoto);
+  }
 
   function removePhoto(photo) {
     updatePhotos(current => current.filter(other => getPhotoId(other) !== getPhotoId(photo)));
@@ -115,7 +117,7 @@ export function PhotosField({ form, keepsLastPhoto }) {
       {isPicking && (
         <PhotoPicker
           limit={LIMITS.photosPerProfile - photos.length}
-          onPick={addPhotos.run}
+          onPick={addPhotos}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -1,6 +1,6 @@
 import { CHOICES, getCreatedBy, isSelfRun } from '@rifqa/rules';
 import { useController, useWatch } from 'react-hook-form';
-import { CheckboxField, Column, FieldError, OptionRow } from '../../../components';
+import { CheckboxField, Column, FieldError, OptionRow, SubmitButton } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { useAccount } from '../../session';
 import { changeCreatedFor, changeGender } from '../answers';
@@ -14,27 +14,35 @@ const ICONS = {
   female: 'woman-outline',
 };
 
-export function CreatorStep({ form, control, subject: { context } }) {
+export function CreatorStep({ form, control }) {
   const { t, formatChoice } = useLocale();
   const hasOwnProfile = useAccount().profiles.some(isSelfRun);
-  const { field, fieldState } = useController({ control, name: 'createdFor' });
+  const selectedValue = useWatch({ control, name: 'createdFor' });
 
   return (
+    <Column $gap={12} role="radiogroup" aria-label={t('wizard.creator.title')}>
+      {CHOICES.createdFor
+        .filter(createdFor => createdFor !== 'self' || !hasOwnProfile)
+        .map(createdFor => (
+          <OptionRow
+            key={createdFor}
+            icon={ICONS[createdFor]}
+            label={formatChoice('createdFor', createdFor)}
+            description={t(`wizard.shownAs.${getCreatedBy(createdFor)}`)}
+            isSelected={selectedValue === createdFor}
+            onPress={() => form.reset(changeCreatedFor(form.getValues(), createdFor))}
+          />
+        ))}
+    </Column>
+  );
+}
+
+/** The affirmation sits beside Continue, because the four choices fill a small screen. */
+export function CreatorActions({ form, control, subject: { context } }) {
+  const { t } = useLocale();
+  const { field, fieldState } = useController({ control, name: 'createdFor' });
+  return (
     <>
-      <Column $gap={12} role="radiogroup" aria-label={t('wizard.creator.title')}>
-        {CHOICES.createdFor
-          .filter(createdFor => createdFor !== 'self' || !hasOwnProfile)
-          .map(createdFor => (
-            <OptionRow
-              key={createdFor}
-              icon={ICONS[createdFor]}
-              label={formatChoice('createdFor', createdFor)}
-              description={t(`wizard.shownAs.${getCreatedBy(createdFor)}`)}
-              isSelected={field.value === createdFor}
-              onPress={() => form.reset(changeCreatedFor(form.getValues(), createdFor))}
-            />
-          ))}
-      </Column>
       <FieldError error={fieldState.error} />
       {field.value && field.value !== 'self' && (
         <CheckboxField
@@ -43,6 +51,7 @@ export function CreatorStep({ form, control, subject: { context } }) {
           label={t('wizard.subjectAgrees', { context })}
         />
       )}
+      <SubmitButton form={form} label={t('common.continue')} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import {
   Flex,
   IconButton,
@@ -38,6 +39,11 @@ export function Wizard({ navigation }) {
   const isFirstStep = stepNumber === 1;
   const goBack = isFirstStep ? navigation.goBack : () => moveBy(-1);
   useBackButton(goBack, useIsFocused() && !isFirstStep);
+  // The swipe gesture of iOS would close the whole wizard instead of going back one step.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: isFirstStep }),
+    [isFirstStep, navigation],
+  );
 
   const stepProps = { form, control: form.control, subject, stepName, onNext: () => moveBy(1) };
   const values = stepName === 'gender' ? { context: form.getValues('createdFor') } : subject;
