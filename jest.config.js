@@ -23,13 +23,19 @@ function createProject(platform, testMatch) {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      '<rootDir>/test/app/support/hermes.js',
+      '@shopify/flash-list/jestSetup',
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeLibraries.js'],
     clearMocks: true,
   };
 }
 
 module.exports = {
+  // The first test of a file also transforms the modules that load lazily.
+  testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/test/app/**/*.test.{js,jsx}']),
     // Only the adapters and the release entry differ by platform.

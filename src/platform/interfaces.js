@@ -153,7 +153,8 @@
  *   onError}`. With `isPrivate`, the image is never written to disk.
  * @property {Function} DatePicker `{value, initialValue, minimum, maximum, locale, label,
  *   confirmLabel, onConfirm, onDismiss}`. Dates are Gregorian `YYYY-MM-DD`; `value` may be null.
- *   Mounted inside a sheet while a date is being chosen.
+ *   Mounted while a date is being chosen.
+ * @property {boolean} [isDatePickerModal] DatePicker opens its own dialog, so it needs no sheet.
  * @property {Function} Viewfinder `{ref, facing: 'front' | 'back', style, onReady, onError}`.
  *   `ref.current.capturePhoto()` resolves to a LocalFile.
  * @property {Function | null} RadiusMap `{center: {lat, lng}, radiusKm, strokeColor, fillColor,

@@ -64,6 +64,7 @@ export function createSocketEmitter({ chats, findAccount }) {
   }
 
   return {
+    emitEvent,
     sendMessage,
     listMessages: chatId => threadsById.get(chatId).messages,
     listChats: () =>

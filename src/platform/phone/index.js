@@ -1,6 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { NativeModules } from 'react-native';
-import LinearGradient from 'react-native-linear-gradient';
 import { createBilling } from './billing';
 import { createDevice } from './device';
 import { createFiles } from './files';
@@ -12,7 +11,8 @@ import { createPlayer } from './player';
 import { createRecorder } from './recorder';
 import { createTokenStore } from './tokenStore';
 import { CachedImage } from './views/CachedImage';
-import { DatePicker } from './views/DatePicker';
+import { DatePicker, isDatePickerModal } from './views/DatePicker';
+import { Gradient } from './views/Gradient';
 import { RadiusMap } from './views/RadiusMap';
 import { Viewfinder } from './views/Viewfinder';
 
@@ -34,9 +34,10 @@ export function createPhonePlatform() {
     player: createPlayer(),
     billing: createBilling(),
     views: {
-      Gradient: LinearGradient,
+      Gradient,
       CachedImage,
       DatePicker,
+      isDatePickerModal,
       Viewfinder,
       // The Google Maps SDK crashes when a map is mounted without a key.
       RadiusMap: hasMapsKey ? RadiusMap : null,

@@ -1,4 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios, { AxiosError } from 'axios';
+
+/** Android reports an expired timeout as a network error, which would read as being offline. */
+async function sendRequest(config) {
+  const startedAtMs = performance.now();
+  try {
+    return await axios.getAdapter('xhr')(config);
+  } catch (error) {
+    const hasExpired = performance.now() - startedAtMs >= config.timeout;
+    if (error.code === AxiosError.ERR_NETWORK && hasExpired) error.code = AxiosError.ETIMEDOUT;
+    throw error;
+  }
+}
 
 /** @returns {import('../interfaces').Network} */
 export function createNetwork({ serverUrl }) {
@@ -21,6 +34,6 @@ export function createNetwork({ serverUrl }) {
       });
     },
     openSocket: url => new WebSocket(url),
-    httpAdapter: 'xhr',
+    httpAdapter: sendRequest,
   };
 }

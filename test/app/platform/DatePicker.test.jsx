@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
 import { DatePicker } from '../../../src/platform/phone/views/DatePicker';
+import { createTypography } from '../../../src/theme';
 
 const props = {
   value: null,
@@ -14,6 +16,11 @@ const props = {
   onConfirm: jest.fn(),
   onDismiss: jest.fn(),
 };
+
+const wrapper = ({ children }) => (
+  <ThemeProvider theme={createTypography('en')}>{children}</ThemeProvider>
+);
+const renderPicker = overrides => render(<DatePicker {...props} {...overrides} />, { wrapper });
 
 function getPickerOptions() {
   return Platform.OS === 'ios'
@@ -44,49 +51,49 @@ describe.each([
   });
 
   test.each(['1998-03-01', '1964-02-29'])('confirms %s as picked', calendarDate => {
-    render(<DatePicker {...props} />);
+    renderPicker();
     pickDate(calendarDate);
     expect(props.onConfirm.mock.calls).toEqual([[calendarDate]]);
   });
 
   test('displays the stored date', () => {
-    render(<DatePicker {...props} value="1998-03-01" />);
+    renderPicker({ value: '1998-03-01' });
     expect(getDisplayedDate(getPickerOptions().value)).toBe('1998-03-01');
   });
 
   test('offers years before 1970', () => {
-    render(<DatePicker {...props} />);
+    renderPicker();
     expect(getDisplayedDate(getPickerOptions().minimumDate)).toBe('1926-01-01');
   });
 });
 
 test('does not confirm the initial value by itself', () => {
-  render(<DatePicker {...props} />);
+  renderPicker();
   expect(props.onConfirm).not.toHaveBeenCalled();
 });
 
 if (Platform.OS === 'ios') {
   test('uses the Gregorian calendar in Persian', () => {
-    render(<DatePicker {...props} />);
+    renderPicker();
     expect(getPickerOptions().locale).toBe('fa@calendar=gregorian');
   });
 }
 
 if (Platform.OS === 'android') {
   test('does not reopen the dialog on a re-render', () => {
-    render(<DatePicker {...props} />);
+    renderPicker();
     screen.rerender(<DatePicker {...props} onConfirm={jest.fn()} />);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
   test('reports a cancelled dialog', () => {
-    render(<DatePicker {...props} />);
+    renderPicker();
     getPickerOptions().onDismiss();
     expect(props.onDismiss).toHaveBeenCalledTimes(1);
   });
 
   test('closes the dialog on unmount', () => {
-    render(<DatePicker {...props} />).unmount();
+    renderPicker().unmount();
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
   });
 }

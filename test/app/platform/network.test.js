@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import { createNetwork } from '../../../src/platform/phone/network';
+import { connectNetwork } from '../support/mocks/network';
 import { configure, emitNetworkState } from '../support/mocks/netInfo';
 
 let reportedValues;
@@ -45,4 +47,35 @@ test('reports nothing after unsubscribing', () => {
   unsubscribe();
   emitNetworkState({ isConnected: false, isInternetReachable: false });
   expect(reportedValues).toEqual([true]);
+});
+
+describe('a request that gets no response', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function getErrorCode({ failureDelayMs }) {
+    const failRequest = () =>
+      new Promise((resolve, reject) => setTimeout(reject, failureDelayMs, { isAxiosError: true }));
+    connectNetwork({ api: { httpAdapter: failRequest }, socket: {} });
+    const { httpAdapter } = createNetwork({ serverUrl: 'https://rifqa.test' });
+    const config = {
+      method: 'get',
+      url: 'https://rifqa.test/health',
+      timeout: 10_000,
+      transitional: { clarifyTimeoutError: true },
+    };
+    const errorCode = httpAdapter(config).catch(error => error.code);
+    await jest.runAllTimersAsync();
+    return errorCode;
+  }
+
+  test('is a timeout once the timeout has expired', async () => {
+    expect(await getErrorCode({ failureDelayMs: 10_000 })).toBe('ETIMEDOUT');
+  });
+
+  if (Platform.OS === 'android') {
+    test('is a network error before that', async () => {
+      expect(await getErrorCode({ failureDelayMs: 500 })).toBe('ERR_NETWORK');
+    });
+  }
 });

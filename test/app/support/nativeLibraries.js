@@ -12,15 +12,15 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
 );
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  // Named, so that a test can tell them from plain views.
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardAwareScrollView: 'KeyboardAwareScrollView',
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
 
 // Mocks written from each library's source.
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystem'));
@@ -55,6 +55,14 @@ jest.mock('react-native-maps', () => ({
   Circle: 'MapCircle',
   PROVIDER_GOOGLE: 'google',
 }));
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 393, height: 852 },
+    // Larger than any spacing in the design, so that a test can tell when they are applied.
+    insets: { top: 130, right: 0, bottom: 120, left: 0 },
+  },
+}));
 jest.mock('react-native-restart', () => ({ restart: jest.fn() }));
 
 NativeModules.FastImageView = {
@@ -72,8 +80,10 @@ NativeModules.RifqaBilling = {
   getEntitlements: jest.fn(async () => []),
 };
 
-beforeEach(() => {
-  require('@react-native-async-storage/async-storage').clearAllMockStorages();
+beforeEach(async () => {
+  // clearAllMockStorages would detach the databases that index.js opened when it loaded.
+  const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
+  for (const name of ['rifqa', 'installation']) await createAsyncStorage(name).clear();
   require('./mocks/fileSystem').resetFileSystem();
   require('./mocks/keychain').resetKeychain();
   require('./mocks/netInfo').resetNetInfo();

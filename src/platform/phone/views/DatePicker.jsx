@@ -1,6 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef, useState } from 'react';
-import { Button, Platform, PlatformColor, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/layout';
 
 // The pickers run in UTC, so neither the phone's time zone nor its history can shift a date.
 const TIME_ZONE = 'UTC';
@@ -29,7 +31,7 @@ function DateSpinner({
   const [selectedDate, setSelectedDate] = useState(value ?? initialValue);
 
   return (
-    <View>
+    <Column>
       <DateTimePicker
         {...getPickerOptions({ minimum, maximum })}
         value={parseDate(selectedDate)}
@@ -40,12 +42,8 @@ function DateSpinner({
         style={styles.spinner}
         onValueChange={(event, date) => setSelectedDate(formatDate(date))}
       />
-      <Button
-        title={confirmLabel}
-        color={PlatformColor('AccentColor')}
-        onPress={() => onConfirm(selectedDate)}
-      />
-    </View>
+      <Button label={confirmLabel} onPress={() => onConfirm(selectedDate)} />
+    </Column>
   );
 }
 
@@ -75,6 +73,7 @@ function DateDialog(props) {
   return null;
 }
 
-export const DatePicker = Platform.select({ ios: DateSpinner, android: DateDialog });
+export const isDatePickerModal = Platform.OS === 'android';
+export const DatePicker = isDatePickerModal ? DateDialog : DateSpinner;
 
 const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });
