@@ -34,6 +34,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default on two cores is one worker.
+  maxWorkers: 2,
   // The first test of a file also transforms the modules that load lazily.
   testTimeout: 120_000,
   projects: [

@@ -153,8 +153,7 @@
  *   onError}`. With `isPrivate`, the image is never written to disk.
  * @property {Function} DatePicker `{value, initialValue, minimum, maximum, locale, label,
  *   confirmLabel, onConfirm, onDismiss}`. Dates are Gregorian `YYYY-MM-DD`; `value` may be null.
- *   Mounted while a date is being chosen.
- * @property {boolean} [isDatePickerModal] DatePicker opens its own dialog, so it needs no sheet.
+ *   Mounted while a date is being chosen: inside a sheet, except on Android, where it is a dialog.
  * @property {Function} Viewfinder `{ref, facing: 'front' | 'back', style, onReady, onError}`.
  *   `ref.current.capturePhoto()` resolves to a LocalFile.
  * @property {Function | null} RadiusMap `{center: {lat, lng}, radiusKm, strokeColor, fillColor,

@@ -11,7 +11,7 @@ import { createPlayer } from './player';
 import { createRecorder } from './recorder';
 import { createTokenStore } from './tokenStore';
 import { CachedImage } from './views/CachedImage';
-import { DatePicker, isDatePickerModal } from './views/DatePicker';
+import { DatePicker } from './views/DatePicker';
 import { Gradient } from './views/Gradient';
 import { RadiusMap } from './views/RadiusMap';
 import { Viewfinder } from './views/Viewfinder';
@@ -37,7 +37,6 @@ export function createPhonePlatform() {
       Gradient,
       CachedImage,
       DatePicker,
-      isDatePickerModal,
       Viewfinder,
       // The Google Maps SDK crashes when a map is mounted without a key.
       RadiusMap: hasMapsKey ? RadiusMap : null,

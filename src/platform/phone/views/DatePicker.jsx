@@ -73,7 +73,6 @@ function DateDialog(props) {
   return null;
 }
 
-export const isDatePickerModal = Platform.OS === 'android';
-export const DatePicker = isDatePickerModal ? DateDialog : DateSpinner;
+export const DatePicker = Platform.select({ ios: DateSpinner, android: DateDialog });
 
 const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });
