@@ -1,5 +1,5 @@
 import { SOCKET_PATH } from '@rifqa/rules';
-import { createChatMedia, createChats, createVoicePlayer } from '../features/chats';
+import { createChats, createVoicePlayer } from '../features/chats';
 import { createUploads } from '../features/media';
 import { createPurchases } from '../features/premium';
 import { createConnection } from '../services/connection';
@@ -26,22 +26,20 @@ export async function startAccountServices(appServices) {
   const connection = createConnection({ token, openSocket: () => network.openSocket(socketUrl) });
   const uploads = createUploads({ api, platform });
   const [chats, preferences, wizardDraft, stopPersisting] = await Promise.all([
-    createChats({ account, api, connection, uploads, cache, local }),
+    createChats({ account, api, connection, uploads, files, cache, local }),
     loadPersistedStore(local, 'preferences', { activeProfileId: null, hasSentPhotoByProfile: {} }),
     loadPersistedStore(local, 'wizard', {}),
     persistQueries(queryClient, cache),
   ]);
-  const chatMedia = await createChatMedia({ api, files, cache, chatStore: chats.store });
 
   const services = {
     ...appServices,
     connection,
     uploads,
     chats,
-    chatMedia,
     preferences,
     wizardDraft,
-    voicePlayer: createVoicePlayer({ player, getMediaUri: chatMedia.getMediaUri }),
+    voicePlayer: createVoicePlayer({ player, getMediaUri: chats.media.getMediaUri }),
     purchases: createPurchases({ api, session, billing }),
   };
   const stopFunctions = [

@@ -57,13 +57,16 @@ export function createConnection({ openSocket, token }) {
     /** Connects without waiting for the backoff, or checks that the open socket still answers. */
     resume() {
       isRunning = true;
+      if (isReady()) session.request('ping').catch(ignoreError);
+      if (session) return;
       failureCount = 0;
-      if (!session) connect();
-      else if (isReady()) session.request('ping').catch(ignoreError);
+      connect();
     },
 
-    /** Drops the socket, so that the next `ready` makes every listener catch up. */
-    restart: () => session?.close(),
+    /** Drops a ready socket, so that the next `ready` makes every listener catch up. */
+    restart() {
+      if (isReady()) session.close();
+    },
 
     stop() {
       isRunning = false;

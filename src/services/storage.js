@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { ignoreError } from './ignoreError';
 
 // The prefix is the version of the phone's storage format.
 export const LANGUAGE_KEY = 'v1/language';
@@ -28,6 +29,9 @@ export function createNamespace(storage, prefix) {
 
     removeItem: key => storage.removeItem(prefix + key),
 
+    removeItems: isMatch =>
+      removeKeys(storage, key => key.startsWith(prefix) && isMatch(key.slice(prefix.length))),
+
     close() {
       isClosed = true;
     },
@@ -38,6 +42,7 @@ export function createNamespace(storage, prefix) {
 export async function loadPersistedStore(namespace, key, initialState) {
   const savedState = await namespace.getItem(key);
   const store = createStore(() => ({ ...initialState, ...savedState }));
-  store.subscribe(state => namespace.setItem(key, state));
+  // Each write holds the whole state, so the next one makes up for one that fails.
+  store.subscribe(state => namespace.setItem(key, state).catch(ignoreError));
   return store;
 }

@@ -3,6 +3,5 @@ export { ChatView } from './components/ChatView';
 export { ChatsPlaceholder } from './components/ChatsPlaceholder';
 export { EndChatSheet } from './components/EndChatSheet';
 export { createChats } from './store/chats';
-export { createChatMedia } from './store/chatMedia';
 export { createVoicePlayer } from './store/voicePlayer';
 export { useChatList, useChatState, useUnreadCounts } from './useChats';

@@ -2,10 +2,22 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../hooks';
+import { selectDraft } from './store/drafts';
 import { EMPTY_SCOPE } from './store/scopeState';
 
 export const useChatState = (scope, selectValue) =>
   useStore(useServices().chats.store, scopes => selectValue(scopes[scope] ?? EMPTY_SCOPE));
+
+export const useDraft = chat =>
+  useStore(useServices().chats.drafts.store, state => selectDraft(state, chat));
+
+export const useOutboxEntries = (scope, chatId) =>
+  useStore(
+    useServices().chats.outbox.store,
+    useShallow(({ entries }) =>
+      entries.filter(entry => entry.profileId === scope && entry.chatId === chatId),
+    ),
+  );
 
 /** Returns the scope's chats, most recent first, or undefined before they have loaded. */
 export function useChatList(scope) {

@@ -1,36 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { showBanner } from '../../components';
-import { useIsForeground, useLocale, usePlatform } from '../../hooks';
+import { useLocale, usePlatform, useServices } from '../../hooks';
 import { createVoiceRecorder } from './store/voiceRecorder';
+import { useIsOnScreen } from './useIsOnScreen';
 
-/** A recorder for one chat. The microphone stops whenever the chat leaves the screen. */
-export function useVoiceRecorder({ onRecorded, onDenied }) {
+/**
+ * A recorder for one chat. It stops and keeps its note when the chat leaves the screen, or when
+ * playback takes over the phone's audio session.
+ */
+export function useVoiceRecorder({ onRecorded, onSend, onDenied }) {
   const { t } = useLocale();
   const platform = usePlatform();
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsForeground() && isFocused;
+  const isPlayerIdle = useStore(useServices().voicePlayer.store, ({ status }) => status === 'paused');
+  const canRecord = useIsOnScreen() && isPlayerIdle;
   const [recorder] = useState(() =>
     createVoiceRecorder({
       recorder: platform.recorder,
       permissions: platform.permissions,
       onRecorded,
+      onSend,
       onDenied,
       onError: () => showBanner({ icon: 'mic-off-outline', title: t('voice.failed') }),
     }),
   );
 
   useEffect(() => {
-    if (!isOnScreen) recorder.stopAndKeep();
-  }, [recorder, isOnScreen]);
-
-  useEffect(
-    () => () => {
-      recorder.discardRecording();
-    },
-    [recorder],
-  );
+    if (!canRecord) return undefined;
+    return () => {
+      recorder.keepRecording();
+    };
+  }, [recorder, canRecord]);
 
   return { recorder, phase: useStore(recorder.store, state => state.phase) };
 }

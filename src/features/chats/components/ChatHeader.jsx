@@ -12,6 +12,7 @@ import {
 import { useLocale } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
 import { CreatorLine } from '../../members';
+import { useIsPartnerTyping } from '../useTyping';
 
 const Bar = styled(Row)`
   gap: 0;
@@ -46,6 +47,17 @@ function SupervisionStrip({ waliNames }) {
   );
 }
 
+function PartnerStatus({ chat }) {
+  const { t } = useLocale();
+  const { partner } = chat;
+  if (!useIsPartnerTyping(chat)) return <CreatorLine member={partner} />;
+  return (
+    <Text variant="caption" weight="semibold" color="deepRose" numberOfLines={1}>
+      {t('chat.typing', { name: partner.firstName, context: partner.gender })}
+    </Text>
+  );
+}
+
 export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
   const { t } = useLocale();
   const { partner } = chat;
@@ -62,7 +74,7 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
             <Text variant="label" numberOfLines={1}>
               {partner.firstName ?? t('member.left')}
             </Text>
-            {partner.isAvailable && <CreatorLine member={partner} />}
+            {partner.isAvailable && <PartnerStatus chat={chat} />}
           </Flex>
         </Partner>
         <IconButton

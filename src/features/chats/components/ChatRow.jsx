@@ -1,9 +1,12 @@
-import { SECOND_MS } from '@rifqa/rules';
+import { isBlank, SECOND_MS } from '@rifqa/rules';
 import styled from 'styled-components/native';
 import { Avatar, CountBadge, Flex, Icon, Row, Text, Touchable } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { MemberName } from '../../members';
+import { useDraft, useOutboxEntries } from '../useChats';
 import { describeEnding } from './ClosedNotice';
+
+const ICONS_BY_MESSAGE_TYPE = { photo: 'image', voice: 'mic' };
 
 const Frame = styled(Touchable)`
   flex-direction: row;
@@ -19,19 +22,35 @@ const Time = styled(Text)`
 
 function usePreview(chat, wardName) {
   const { t, formatDuration, formatFacts } = useLocale();
-  const { type, text, notice, durationSec, mediaKey, senderProfileId } = chat.lastMessage;
-  if (chat.state === 'ended')
-    return { icon: 'lock-closed', text: describeEnding(t, chat, wardName) };
-  if (type === 'notice') return { text: t(`chat.notices.${notice}`) };
-  if (type === 'photo') return { icon: 'image', text: t('photos.photo') };
-  if (type === 'voice') {
-    return {
-      icon: 'mic',
-      text: formatFacts([t('voice.note'), mediaKey && formatDuration(durationSec * SECOND_MS)]),
-    };
+  const unsentEntry = useOutboxEntries(chat.profileId, chat.id).at(-1);
+  const draft = useDraft(chat);
+
+  function describeContent({ type, text, notice, durationSec }) {
+    if (type === 'notice') return t(`chat.notices.${notice}`);
+    if (type === 'photo') return t('photos.photo');
+    if (type === 'text') return text;
+    return formatFacts([t('voice.note'), durationSec && formatDuration(durationSec * SECOND_MS)]);
   }
-  if (senderProfileId !== chat.profileId) return { text: formatFacts([text]) };
-  return { text: t('chats.preview', { name: wardName ?? t('common.you'), text }) };
+
+  if (unsentEntry && !wardName) {
+    const text = describeContent(unsentEntry);
+    return unsentEntry.status === 'failed'
+      ? { icon: 'alert-circle', color: 'danger', text: formatFacts([t('chat.notSent'), text]) }
+      : { icon: 'time-outline', text: formatFacts([t('chat.waiting'), text]) };
+  }
+  if (chat.state === 'ended') {
+    return { icon: 'lock-closed', text: describeEnding(t, chat, wardName) };
+  }
+  if ((draft.voiceNote || !isBlank(draft.text)) && !wardName) {
+    const text = draft.voiceNote ? describeContent({ ...draft.voiceNote, type: 'voice' }) : draft.text;
+    return { icon: 'create-outline', color: 'deepRose', text: formatFacts([text]) };
+  }
+
+  const { type, senderProfileId } = chat.lastMessage;
+  const text = describeContent(chat.lastMessage);
+  return type === 'text' && senderProfileId === chat.profileId
+    ? { text: t('chats.preview', { name: wardName ?? t('common.you'), text }) }
+    : { icon: ICONS_BY_MESSAGE_TYPE[type], text: formatFacts([text]) };
 }
 
 /** A row of the chats list. The wali view passes `wardName`. */
@@ -39,6 +58,7 @@ export function ChatRow({ chat, wardName, onPress }) {
   const { t, formatTimeOrDay } = useLocale();
   const preview = usePreview(chat, wardName);
   const isUnread = chat.unreadCount > 0;
+  const previewColor = preview.color ?? (isUnread ? 'text' : 'textSecondary');
 
   return (
     <Frame onPress={onPress}>
@@ -54,13 +74,13 @@ export function ChatRow({ chat, wardName, onPress }) {
           </Time>
         </Row>
         <Row $gap={5}>
-          {preview.icon && <Icon name={preview.icon} size={15} color="textSecondary" />}
+          {preview.icon && <Icon name={preview.icon} size={15} color={previewColor} />}
           <Flex>
             <Text
               variant="small"
               numberOfLines={1}
               weight={isUnread ? 'semibold' : 'regular'}
-              color={isUnread ? 'text' : 'textSecondary'}
+              color={previewColor}
             >
               {preview.text}
             </Text>

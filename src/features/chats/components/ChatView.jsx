@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen, ScrollScreen } from '../../../components';
-import { useIsForeground, useServices } from '../../../hooks';
+import { Screen } from '../../../components';
+import { useServices } from '../../../hooks';
 import { useChatState } from '../useChats';
+import { useIsOnScreen } from '../useIsOnScreen';
 import { ChatHeader } from './ChatHeader';
-import { ChatsPlaceholder } from './ChatsPlaceholder';
 import { ClosedNotice } from './ClosedNotice';
+import { MissingChat } from './MissingChat';
 import { Thread } from './Thread';
 
 /** A chat as a member or, with `wardName`, a wali sees it. `renderFooter` serves an open chat. */
@@ -15,13 +15,14 @@ export function ChatView({ scope, chatId, wardName, renderFooter, ...headerProps
   const { chats, voicePlayer } = useServices();
   const insets = useSafeAreaInsets();
   const chat = useChatState(scope, state => state.chats[chatId]);
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsForeground() && isFocused;
-  const unreadCount = chat?.unreadCount;
+  const isOnScreen = useIsOnScreen();
+  const hasUnread = chat?.unreadCount > 0;
+  // The mark covers only the messages that have arrived, so it follows a catch-up page by page.
+  const newestSentAt = useChatState(scope, state => state.threads[chatId]?.at(-1).sentAt);
 
   useEffect(() => {
-    if (isOnScreen && unreadCount > 0) chats.getSync(scope).markRead(chatId);
-  }, [chats, scope, chatId, isOnScreen, unreadCount]);
+    if (isOnScreen && hasUnread) chats.getSync(scope).markRead(chatId);
+  }, [chats, scope, chatId, isOnScreen, hasUnread, newestSentAt]);
 
   useEffect(() => {
     if (!isOnScreen) return undefined;
@@ -30,13 +31,7 @@ export function ChatView({ scope, chatId, wardName, renderFooter, ...headerProps
     };
   }, [voicePlayer, isOnScreen]);
 
-  if (!chat) {
-    return (
-      <ScrollScreen>
-        <ChatsPlaceholder />
-      </ScrollScreen>
-    );
-  }
+  if (!chat) return <MissingChat scope={scope} chatId={chatId} />;
 
   const isClosed = chat.state === 'ended' || (chat.isFrozen && !wardName);
   return (

@@ -1,17 +1,17 @@
-import { countCharacters, isBlank, LIMITS, normalizeText } from '@rifqa/rules';
+import { countCharacters, isBlank, LIMITS } from '@rifqa/rules';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
-import { Column, IconButton, Row, Text, TextInput, Touchable } from '../../../components';
+import { Column, Fill, Flex, IconButton, Row, Text, TextInput, Touchable } from '../../../components';
 import { useAction, useLocale, useServices, useSheet } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
 import { PermissionSheet } from '../../media';
-import { useSendMessage } from '../useSendMessage';
-import { useTypingSignal } from '../useTyping';
+import { isTooLong } from '../store/drafts';
+import { useComposer } from '../useComposer';
 import { useVoiceRecorder } from '../useVoiceRecorder';
 import { PhotoSender } from './PhotoSender';
 import { GradientDisc, RecordButton } from './RecordButton';
 import { RecordingBar } from './RecordingBar';
+import { VoiceDraft } from './VoiceDraft';
 
 const Frame = styled(Column)`
   padding: 10px ${spacing.md}px;
@@ -32,68 +32,50 @@ const Input = styled(TextInput)`
   background-color: ${colors.fill};
 `;
 
-function useDraft({ id: chatId, profileId }) {
-  const { drafts } = useServices().chats;
-  const selectDraft = state => state[profileId]?.[chatId] ?? '';
-  return {
-    draft: useStore(drafts, selectDraft),
-    getDraft: () => selectDraft(drafts.getState()),
-    setDraft: text =>
-      drafts.setState(state => ({
-        [profileId]: { ...state[profileId], [chatId]: text || undefined },
-      })),
-  };
-}
+// Unmounting the input would close the keyboard and move the record button from under the finger.
+const InputCover = styled(Fill)`
+  flex-direction: row;
+  align-items: flex-end;
+  background-color: ${colors.surface};
+`;
 
 export function Composer({ chat }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const { voicePlayer } = useServices();
   const sheet = useSheet();
-  const { draft, getDraft, setDraft } = useDraft(chat);
-  const signalTyping = useTypingSignal(chat);
-  const { assertOnline, sendText, sendPhoto, sendVoiceNote } = useSendMessage(chat);
+  const composer = useComposer(chat);
+  const { text, voiceNote } = composer.draft;
   const { recorder, phase } = useVoiceRecorder({
-    onRecorded: sendVoiceNote,
+    onRecorded: composer.keepVoiceNote,
+    onSend: composer.sendVoiceNote,
     onDenied: () => sheet.open('microphone'),
   });
-  const isTooLong = countCharacters(draft) > LIMITS.messageLength;
-  const canSend = phase === 'idle' ? !isBlank(draft) : phase !== 'held';
+  const isRecording = phase !== 'idle';
+  const isInputCovered = isRecording || voiceNote !== null;
+  const canSend = isRecording ? phase === 'locked' : voiceNote !== null || !isBlank(text);
+  const sendDraft = voiceNote ? composer.sendVoiceNote : composer.sendText;
 
-  const queueText = useAction(sendText);
   const choosePhoto = useAction(() => {
-    assertOnline();
+    composer.assertOnline();
     sheet.open('photo');
   });
   const startRecording = useAction(startPhase => {
-    assertOnline();
+    composer.assertOnline();
     voicePlayer.stopPlayback();
     recorder.startRecording(startPhase);
   });
 
-  // Reads the store and not `draft`, so that a second tap before the next render finds it empty.
-  function sendDraft() {
-    const text = normalizeText(getDraft());
-    if (isBlank(text) || isTooLong) return;
-    queueText.run(text);
-    setDraft('');
-  }
-
-  function changeDraft(text) {
-    setDraft(text);
-    signalTyping();
-  }
-
   return (
     <Frame style={{ marginBottom: insets.bottom }}>
-      {isTooLong && (
+      {isTooLong(text) && (
         <Text role="alert" variant="small" color="danger">
-          {`${t('errors.too_long')} ${t('common.fraction', { number: countCharacters(draft), total: LIMITS.messageLength })}`}
+          {`${t('errors.too_long')} ${t('common.fraction', { number: countCharacters(text), total: LIMITS.messageLength })}`}
         </Text>
       )}
       <Controls>
-        {phase === 'idle' ? (
-          <>
+        <Flex>
+          <Controls aria-hidden={isInputCovered} collapsable={false}>
             <IconButton
               icon="camera-outline"
               label={t('chat.sendPhoto')}
@@ -103,17 +85,24 @@ export function Composer({ chat }) {
               multiline
               aria-label={t('chat.message')}
               placeholder={t('chat.message')}
-              value={draft}
-              onChangeText={changeDraft}
+              value={text}
+              onChangeText={composer.changeText}
             />
-          </>
-        ) : (
-          <RecordingBar recorder={recorder} />
-        )}
+          </Controls>
+          {isInputCovered && (
+            <InputCover>
+              {isRecording ? (
+                <RecordingBar recorder={recorder} />
+              ) : (
+                <VoiceDraft note={voiceNote} onDiscard={composer.discardVoiceNote} />
+              )}
+            </InputCover>
+          )}
+        </Flex>
         {canSend ? (
           <Touchable
             aria-label={t('common.send')}
-            onPress={phase === 'idle' ? sendDraft : recorder.sendRecording}
+            onPress={isRecording ? recorder.sendRecording : sendDraft}
           >
             <GradientDisc icon="send" />
           </Touchable>
@@ -125,7 +114,7 @@ export function Composer({ chat }) {
           />
         )}
       </Controls>
-      {sheet.name === 'photo' && <PhotoSender onSend={sendPhoto} onClose={sheet.close} />}
+      {sheet.name === 'photo' && <PhotoSender onSend={composer.sendPhoto} onClose={sheet.close} />}
       {sheet.name === 'microphone' && (
         <PermissionSheet permission="microphone" onClose={sheet.close} />
       )}

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Center, Column, Divider, Row, Tag, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { getMessageKey } from '../store/voicePlayer';
+import { getMessageKey } from '../store/messageKey';
 import { DeliveryStatus } from './DeliveryStatus';
 import { PhotoBubble } from './PhotoBubble';
 import { TextBubble } from './TextBubble';
@@ -40,7 +40,7 @@ const Separator = ({ label, color }) => (
   </SeparatorRow>
 );
 
-function Message({ message, partner, wardName, isRead }) {
+function Message({ message, partner, wardName, isRead, onViewPhoto }) {
   const { t } = useLocale();
   const isOwn = message.senderProfileId !== partner.id;
   const isErased = !isOwn && partner.hasLeft && message.type !== 'text';
@@ -57,7 +57,7 @@ function Message({ message, partner, wardName, isRead }) {
         <Tag isLarge tone="neutral" icon="trash-outline" label={t('chat.mediaErased')} />
       ) : (
         // The key stops a recycled row from showing the photo that it last opened.
-        <Bubble key={getMessageKey(message)} message={message} isOwn={isOwn} />
+        <Bubble key={getMessageKey(message)} message={message} isOwn={isOwn} onViewPhoto={onViewPhoto} />
       )}
       <DeliveryStatus message={message} showsMarks={isOwn && !wardName} isRead={isRead} />
     </Side>
@@ -65,12 +65,12 @@ function Message({ message, partner, wardName, isRead }) {
 }
 
 function MessageWithSeparators({ startsDay, startsUnread, ...props }) {
-  const { t, formatDay } = useLocale();
+  const { t, formatDay, formatFacts } = useLocale();
   const { type, notice, sentAt } = props.message;
+  const label = formatFacts([startsDay && formatDay(sentAt), startsUnread && t('chat.unread')]);
   return (
     <View>
-      {startsDay && <Separator label={formatDay(sentAt)} color="textMuted" />}
-      {startsUnread && <Separator label={t('chat.unread')} color="deepRose" />}
+      {Boolean(label) && <Separator label={label} color={startsUnread ? 'deepRose' : 'textMuted'} />}
       {type === 'notice' ? (
         <NoticeFrame>
           <Tag tone="neutral" label={t(`chat.notices.${notice}`)} />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { PhotoViewer, Tag, Touchable } from '../../../components';
+import { Tag, Touchable } from '../../../components';
 import { useAction, useLocale, useServices } from '../../../hooks';
 import { ignoreError } from '../../../services/ignoreError';
 import { colors } from '../../../theme';
@@ -16,38 +16,33 @@ const Frame = styled(Bubble)`
   background-color: ${colors.fill};
 `;
 
-/** A received photo stays covered, and is not downloaded, until it is tapped. */
-export function PhotoBubble({ message, isOwn }) {
+/** A received photo stays covered, and is not downloaded, until it is first tapped. */
+export function PhotoBubble({ message, isOwn, onViewPhoto }) {
   const { t } = useLocale();
-  const { getMediaUri } = useServices().chatMedia;
+  const { findMediaUri, getMediaUri } = useServices().chats.media;
   const [uri, setUri] = useState(null);
-  const [isViewing, setIsViewing] = useState(false);
   const shownUri = uri ?? message.previewUri;
+  const loadUri = isOwn ? getMediaUri : findMediaUri;
 
   useEffect(() => {
-    if (isOwn) getMediaUri(message).then(setUri, ignoreError);
-  }, [getMediaUri, isOwn, message]);
+    if (!uri) loadUri(message).then(setUri, ignoreError);
+  }, [loadUri, message, uri]);
 
   const open = useAction(async () => {
-    setUri(await getMediaUri(message));
-    setIsViewing(true);
+    const storedUri = await getMediaUri(message);
+    setUri(storedUri);
+    onViewPhoto(storedUri);
   });
 
   return (
-    <>
-      <Frame as={Touchable} $isOwn={isOwn} aria-label={t('photos.photo')} onPress={open.run}>
-        {shownUri && <Image source={{ uri: shownUri }} style={StyleSheet.absoluteFill} />}
-        {open.isPending && <ActivityIndicator aria-hidden color={colors.onColor} />}
-        {!uri && !open.isPending && (
-          <Tag isLarge tone="scrim" icon="image-outline" label={t('chat.tapToView')} />
-        )}
-      </Frame>
-      {isViewing && (
-        <PhotoViewer
-          photos={[{ fullUrl: uri, isPrivate: true }]}
-          onClose={() => setIsViewing(false)}
-        />
+    <Frame as={Touchable} $isOwn={isOwn} aria-label={t('photos.photo')} onPress={open.run}>
+      {shownUri && (
+        <Image source={{ uri: shownUri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       )}
-    </>
+      {open.isPending && <ActivityIndicator aria-hidden color={colors.onColor} />}
+      {!uri && !open.isPending && (
+        <Tag isLarge tone="scrim" icon="image-outline" label={t('chat.tapToView')} />
+      )}
+    </Frame>
   );
 }

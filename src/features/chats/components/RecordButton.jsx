@@ -34,7 +34,7 @@ export const GradientDisc = ({ icon }) => (
 /** Hold to record, slide along to cancel, slide up to lock. A tap records hands-free. */
 export function RecordButton({ recorder, isHeld, onStart }) {
   const { t } = useLocale();
-  const { discardRecording, lockRecording, releaseHold } = recorder;
+  const { discardRecording, interruptHold, lockRecording, releaseHold } = recorder;
   const sign = getDirectionSign();
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -45,6 +45,10 @@ export function RecordButton({ recorder, isHeld, onStart }) {
       offset.set({ x: sign * Math.min(0, sign * translationX), y: Math.min(0, translationY) });
       if (sign * translationX < -CANCEL_DISTANCE) scheduleOnRN(discardRecording);
       else if (translationY < -LOCK_DISTANCE) scheduleOnRN(lockRecording);
+    },
+    // The system cancels a touch for an incoming call, which is no decision to send.
+    onDeactivate: ({ canceled }) => {
+      if (canceled) scheduleOnRN(interruptHold);
     },
     onFinalize: () => {
       offset.set({ x: 0, y: 0 });

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { Flex, Icon, IconButton, Row, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii, spacing } from '../../../theme';
-import { buildWaveform } from '../store/voiceRecorder';
 import { Waveform } from './Waveform';
 
 const LIVE_BAR_COUNT = 20;
@@ -26,7 +25,7 @@ export function RecordingBar({ recorder }) {
 
   return (
     <>
-      {phase !== 'held' && (
+      {phase === 'locked' && (
         <IconButton
           icon="trash-outline"
           label={t('common.discard')}
@@ -34,12 +33,12 @@ export function RecordingBar({ recorder }) {
         />
       )}
       <Meter>
-        <Icon name={phase === 'stopped' ? 'stop' : 'ellipse'} size={12} color="rose" />
+        <Icon name="ellipse" size={12} color="rose" />
         <Text role="timer" weight="bold" color="deepRose" style={{ flexShrink: 0 }}>
           {formatDuration(elapsedMs)}
         </Text>
         <Flex>
-          <Waveform bars={phase === 'stopped' ? buildWaveform(levels) : liveBars} color="rose" />
+          <Waveform bars={liveBars} color="rose" />
         </Flex>
         {phase === 'held' && (
           <>

@@ -1,109 +1,29 @@
-import { LIMITS, SECOND_MS } from '@rifqa/rules';
-import { useState } from 'react';
-import { ActivityIndicator, I18nManager } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import {
-  Center,
-  Flex,
-  getAdjustableProps,
-  IconButton,
-  Tag,
-  Text,
-  Touchable,
-  useScrubGesture,
-} from '../../../components';
-import { useAction, useLocale, useServices } from '../../../hooks';
-import { colors, TOUCH_TARGET } from '../../../theme';
-import { getMessageKey } from '../store/voicePlayer';
+import { Tag, Touchable } from '../../../components';
+import { useLocale, useServices } from '../../../hooks';
 import { Bubble } from './Bubble';
-import { Waveform } from './Waveform';
-
-const SEEK_STEP_MS = 5 * SECOND_MS;
-const FLAT_WAVEFORM = Array(LIMITS.waveformBars).fill(0);
+import { ControlArea, VoiceControls } from './VoiceControls';
 
 const Frame = styled(Bubble)`
-  flex-direction: row;
-  align-items: center;
-  gap: 8px;
   width: 304px;
   max-width: 94%;
   padding: 6px 8px;
 `;
 
-const ControlArea = styled(Center)`
-  min-width: ${TOUCH_TARGET}px;
-  min-height: ${TOUCH_TARGET}px;
-`;
-
-export function VoiceBubble({ message, isOwn }) {
-  const { t, formatDuration, formatNumber } = useLocale();
+function SpeedButton() {
+  const { t, formatNumber } = useLocale();
   const { voicePlayer } = useServices();
-  const isCurrent = state => state.noteId === getMessageKey(message);
-  const status = useStore(voicePlayer.store, state => (isCurrent(state) ? state.status : 'paused'));
-  const positionMs = useStore(voicePlayer.store, state =>
-    isCurrent(state) ? state.positionMs : 0,
-  );
   const rateText = `${formatNumber(useStore(voicePlayer.store, state => state.rate))}×`;
-  const [width, setWidth] = useState(1);
-  const play = useAction(() => voicePlayer.playNote(message));
-  const durationMs = message.durationSec * SECOND_MS;
-  const color = isOwn ? 'onColor' : 'deepRose';
-
-  const seekTo = targetMs =>
-    voicePlayer.seekNote(message, Math.min(durationMs, Math.max(0, targetMs)));
-  const seekToTouch = ({ x }) =>
-    seekTo((I18nManager.isRTL ? 1 - x / width : x / width) * durationMs);
-  const scrub = useScrubGesture({ onStart: seekToTouch, onMove: seekToTouch });
-  const seekProps = getAdjustableProps({
-    label: t('voice.note'),
-    min: 0,
-    max: message.durationSec,
-    value: Math.floor(positionMs / SECOND_MS),
-    valueText: formatDuration(positionMs),
-    onStep: step => seekTo(positionMs + step * SEEK_STEP_MS),
-  });
-
   return (
-    <Frame $isOwn={isOwn}>
-      {status === 'loading' ? (
-        <ControlArea>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />
-        </ControlArea>
-      ) : (
-        <IconButton
-          variant={isOwn ? 'raised' : 'solid'}
-          size={TOUCH_TARGET}
-          icon={status === 'playing' ? 'pause' : 'play'}
-          label={status === 'playing' ? t('voice.pause') : t('voice.play')}
-          onPress={status === 'playing' ? voicePlayer.pauseNote : play.run}
-        />
-      )}
-      <GestureDetector gesture={scrub}>
-        <Flex
-          collapsable={false}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          {...seekProps}
-        >
-          <Waveform
-            bars={message.waveform?.length ? message.waveform : FLAT_WAVEFORM}
-            progress={positionMs / durationMs}
-            color={color}
-            restColor={isOwn ? 'softRose' : 'inactive'}
-          />
-        </Flex>
-      </GestureDetector>
-      <Text variant="small" color={isOwn ? 'onColor' : 'textSecondary'}>
-        {formatDuration(positionMs || durationMs)}
-      </Text>
-      <ControlArea
-        as={Touchable}
-        aria-label={`${t('voice.speed')}: ${rateText}`}
-        onPress={voicePlayer.cycleRate}
-      >
-        <Tag tone="white" label={rateText} />
-      </ControlArea>
-    </Frame>
+    <ControlArea as={Touchable} aria-label={`${t('voice.speed')}: ${rateText}`} onPress={voicePlayer.cycleRate}>
+      <Tag tone="white" label={rateText} />
+    </ControlArea>
   );
 }
+
+export const VoiceBubble = ({ message, isOwn }) => (
+  <Frame $isOwn={isOwn}>
+    <VoiceControls message={message} isOnColor={isOwn}><SpeedButton /></VoiceControls>
+  </Frame>
+);

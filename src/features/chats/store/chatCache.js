@@ -1,11 +1,12 @@
 import { LIMITS } from '@rifqa/rules';
-import { EMPTY_SCOPE } from './scopeState';
+import { ignoreError } from '../../../services/ignoreError';
 
+const KEY_PREFIX = 'chats/';
 const SAVE_DELAY_MS = 300;
 const CACHED_MESSAGE_COUNT = 4 * LIMITS.messagePageSize;
 
-const getListKey = scope => `chats/${scope}`;
-const getThreadKey = (scope, chatId) => `chats/${scope}/${chatId}`;
+const getListKey = scope => KEY_PREFIX + scope;
+const getThreadKey = (scope, chatId) => `${getListKey(scope)}/${chatId}`;
 
 async function loadScope(cache, scope) {
   const chats = await cache.getItem(getListKey(scope));
@@ -18,19 +19,35 @@ async function loadScope(cache, scope) {
   return [scope, { chats, threads: Object.fromEntries(threads) }];
 }
 
-/** A scope whose cache is missing or damaged is left out, and loads from the server. */
+/**
+ * A scope whose cache is missing or damaged is left out, and loads from the server. Whatever is not
+ * loaded is removed, such as a scope that the account lost while the app was closed.
+ */
 export async function loadCachedScopes(cache, scopes) {
   const results = await Promise.allSettled(scopes.map(scope => loadScope(cache, scope)));
-  return Object.fromEntries(results.filter(result => result.value).map(result => result.value));
+  const loadedScopes = results.filter(result => result.value).map(result => result.value);
+  const loadedKeys = new Set(
+    loadedScopes.flatMap(([scope, { threads }]) => [
+      getListKey(scope),
+      ...Object.keys(threads).map(chatId => getThreadKey(scope, chatId)),
+    ]),
+  );
+  await cache
+    .removeItems(key => key.startsWith(KEY_PREFIX) && !loadedKeys.has(key))
+    .catch(ignoreError);
+  return Object.fromEntries(loadedScopes);
 }
 
-function saveScope(cache, scope, saved = EMPTY_SCOPE, current = EMPTY_SCOPE) {
-  if (current.chats !== saved.chats) cache.setItem(getListKey(scope), current.chats);
-  for (const chatId of Object.keys({ ...saved.threads, ...current.threads })) {
-    const messages = current.threads[chatId];
-    if (!messages) cache.removeItem(getThreadKey(scope, chatId));
-    else if (messages !== saved.threads[chatId]) {
-      cache.setItem(getThreadKey(scope, chatId), messages.slice(-CACHED_MESSAGE_COUNT));
+/** Removes the item when there is no `value`. After a failed write, the next catch-up refills it. */
+const writeItem = (cache, key, value) =>
+  (value ? cache.setItem(key, value) : cache.removeItem(key)).catch(ignoreError);
+
+function saveScope(cache, scope, saved, current) {
+  if (current?.chats !== saved?.chats) writeItem(cache, getListKey(scope), current?.chats);
+  for (const chatId of Object.keys({ ...saved?.threads, ...current?.threads })) {
+    const messages = current?.threads[chatId];
+    if (messages !== saved?.threads[chatId]) {
+      writeItem(cache, getThreadKey(scope, chatId), messages?.slice(-CACHED_MESSAGE_COUNT));
     }
   }
 }

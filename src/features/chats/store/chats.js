@@ -1,16 +1,19 @@
 import { WALI_SCOPE } from '@rifqa/rules';
 import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
-import { loadPersistedStore } from '../../../services/storage';
+import { ignoreError } from '../../../services/ignoreError';
 import { loadCachedScopes, persistScopes } from './chatCache';
+import { createChatMedia } from './chatMedia';
+import { createDrafts } from './drafts';
 import { createOutbox } from './outbox';
+import { keepChats } from './scopeState';
 import { createScopeSync } from './scopeSync';
 
 /**
  * The chats of one account, outside React. `store` holds `{chats, threads}` for each scope: each of
  * the account's profiles, and its wali view. `events` emits `incoming` for each live message.
  */
-export async function createChats({ account, api, connection, uploads, cache, local }) {
+export async function createChats({ account, api, connection, uploads, files, cache, local }) {
   const events = mitt();
   const onIncoming = arrival => events.emit('incoming', arrival);
   const listScopes = ({ profiles, wards }) => [
@@ -21,58 +24,73 @@ export async function createChats({ account, api, connection, uploads, cache, lo
   const store = createStore(() => cachedScopes);
   const stopPersisting = persistScopes(cache, store);
   const syncsByScope = new Map();
-  let wardIds = null;
+  let wardIds = [];
 
-  const drafts = await loadPersistedStore(local, 'drafts', {});
-  const outbox = await createOutbox({
-    connection,
-    uploads,
-    local,
-    onSent: message => syncsByScope.get(message.senderProfileId)?.addMessage(message),
-  });
+  const media = await createChatMedia({ api, files, local, chatStore: store });
+  const outbox = await createOutbox({ connection, uploads, local, onSent: storeSentMessage });
+  const drafts = await createDrafts({ local, uploads, outbox });
+
+  async function storeSentMessage(message, { file }) {
+    if (file) await media.keepSentFile(message, file).catch(ignoreError);
+    return syncsByScope.get(message.senderProfileId)?.addMessage(message);
+  }
 
   function addScope(scope) {
     const readerId = scope === WALI_SCOPE ? account.id : scope;
     const sync = createScopeSync({ scope, readerId, store, api, connection, onIncoming });
     syncsByScope.set(scope, sync);
-    sync.catchUp();
+    if (connection.isReady()) sync.catchUp();
   }
 
   function removeScope(scope) {
     syncsByScope.get(scope).stop();
     syncsByScope.delete(scope);
-    const omitScope = ({ [scope]: removed, ...remaining }) => remaining;
-    store.setState(omitScope, true);
-    drafts.setState(omitScope, true);
+    store.setState(({ [scope]: removed, ...remaining }) => remaining, true);
+  }
+
+  /** A former ward's chats go at once, even if the server cannot be asked. */
+  function setWards(wards) {
+    const previousIds = wardIds;
+    wardIds = wards.map(ward => ward.profileId);
+    if (wardIds.join() === previousIds.join()) return;
+    const state = store.getState()[WALI_SCOPE];
+    if (state) {
+      store.setState({ [WALI_SCOPE]: keepChats(state, chat => wardIds.includes(chat.profileId)) });
+    }
+    if (connection.isReady()) syncsByScope.get(WALI_SCOPE)?.catchUp();
   }
 
   /** Follows the account's profiles and wards as they come and go. */
   function setAccount(currentAccount) {
     const scopes = listScopes(currentAccount);
-    const currentWardIds = currentAccount.wards.map(ward => ward.profileId).join();
     [...syncsByScope.keys()].filter(scope => !scopes.includes(scope)).forEach(removeScope);
-    if (currentWardIds !== wardIds) syncsByScope.get(WALI_SCOPE)?.catchUp();
-    wardIds = currentWardIds;
+    setWards(currentAccount.wards);
     scopes.filter(scope => !syncsByScope.has(scope)).forEach(addScope);
-    outbox.discardEntries(entry => !scopes.includes(entry.profileId));
+
+    const isInLostScope = ({ profileId }) => !scopes.includes(profileId);
+    const isInEndedChat = ({ profileId, chatId }) =>
+      store.getState()[profileId]?.chats[chatId]?.state === 'ended';
+    outbox.discardEntries(isInLostScope);
+    drafts.discardDrafts(draft => isInLostScope(draft) || isInEndedChat(draft));
   }
 
   setAccount(account);
-  connection.events.on('*', (event, data) => {
-    for (const sync of syncsByScope.values()) sync.handleEvent(event, data);
-  });
+  connection.events.on('ready', () => syncsByScope.forEach(sync => sync.catchUp()));
+  connection.events.on('*', (event, data) =>
+    syncsByScope.forEach(sync => sync.handleEvent(event, data)),
+  );
 
   return {
     store,
     events,
+    media,
     drafts,
     outbox,
     setAccount,
     getSync: scope => syncsByScope.get(scope),
     stop() {
       stopPersisting();
-      outbox.stop();
-      for (const sync of syncsByScope.values()) sync.stop();
+      for (const part of [media, drafts, outbox, ...syncsByScope.values()]) part.stop();
     },
   };
 }

@@ -2,15 +2,16 @@ import { MEDIA_PURPOSES_BY_MESSAGE_TYPE, SECOND_MS } from '@rifqa/rules';
 import PQueue from 'p-queue';
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand/vanilla';
+import { ignoreError } from '../../../services/ignoreError';
 import { isTransient } from '../../../services/refusals';
 
 const STORAGE_KEY = 'outbox';
-const RETRY_DELAY_MS = 2 * SECOND_MS;
+export const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /**
  * Messages that the server has not acknowledged. An entry's `status` is `uploading`, `waiting`, or
  * `failed` with an `errorCode`. It is saved before it is sent, and sent under the same `clientId`
- * until an answer comes.
+ * until `onSent(message, entry)` resolves to true, which means that the thread now shows it.
  */
 export async function createOutbox({ connection, uploads, local, onSent }) {
   const savedEntries = (await local.getItem(STORAGE_KEY)) ?? [];
@@ -21,6 +22,7 @@ export async function createOutbox({ connection, uploads, local, onSent }) {
     progressById: {},
   }));
   const sendQueue = new PQueue({ concurrency: 1 });
+  const unsavedIds = new Set();
   let retryTimer;
 
   const getEntries = () => store.getState().entries;
@@ -30,50 +32,49 @@ export async function createOutbox({ connection, uploads, local, onSent }) {
     return local.setItem(STORAGE_KEY, entries);
   }
 
+  // These two writes may fail: a stale entry on disk only repeats a send, which is idempotent.
   const updateEntry = (clientId, changes) =>
     saveEntries(
       getEntries().map(entry => (entry.clientId === clientId ? { ...entry, ...changes } : entry)),
-    );
+    ).catch(ignoreError);
+  const removeEntries = isMatch =>
+    saveEntries(getEntries().filter(entry => !isMatch(entry))).catch(ignoreError);
 
   async function discardEntries(isMatch) {
     const discarded = getEntries().filter(isMatch);
     if (discarded.length === 0) return;
-    await saveEntries(getEntries().filter(entry => !isMatch(entry)));
-    await Promise.all(discarded.map(({ file }) => file && uploads.deleteFile(file)));
+    await removeEntries(isMatch);
+    await Promise.allSettled(discarded.map(({ file }) => file && uploads.deleteFile(file)));
   }
 
-  /** Returns false when the entry must wait, which holds back the ones after it. */
-  async function sendEntry({
-    chatId,
-    profileId,
-    clientId,
-    type,
-    text,
-    mediaKey,
-    durationSec,
-    waveform,
-  }) {
-    const draft = { chatId, profileId, clientId, type, text, mediaKey, durationSec, waveform };
+  /** Returns false when the entry must be sent again. */
+  async function sendEntry(entry) {
+    const { status, errorCode, file, ...content } = entry;
     let message;
     try {
-      message = await connection.request('message.send', draft);
+      message = await connection.request('message.send', content);
     } catch (error) {
       if (isTransient(error) || error.code === 'rate_limited') return false;
-      await updateEntry(clientId, { status: 'failed', errorCode: error.code });
+      await updateEntry(entry.clientId, { status: 'failed', errorCode: error.code });
       return true;
     }
-    await onSent(message);
-    await discardEntries(entry => entry.clientId === clientId);
+    if (!(await onSent(message, entry))) return false;
+    await discardEntries(({ clientId }) => clientId === entry.clientId);
     return true;
   }
 
+  /** An entry that must wait holds back the later ones of its own chat only. */
   const flushEntries = () =>
     sendQueue.add(async () => {
       clearTimeout(retryTimer);
-      for (const entry of getEntries().filter(({ status }) => status === 'waiting')) {
-        if (await sendEntry(entry)) continue;
-        if (connection.isReady()) retryTimer = setTimeout(flushEntries, RETRY_DELAY_MS);
-        return;
+      const blockedChatIds = new Set();
+      const isSendable = entry => entry.status === 'waiting' && !unsavedIds.has(entry.clientId);
+      for (const entry of getEntries().filter(isSendable)) {
+        if (blockedChatIds.has(entry.chatId)) continue;
+        if (!(await sendEntry(entry))) blockedChatIds.add(entry.chatId);
+      }
+      if (blockedChatIds.size > 0 && connection.isReady()) {
+        retryTimer = setTimeout(flushEntries, RETRY_DELAY_MS);
       }
     });
 
@@ -87,6 +88,7 @@ export async function createOutbox({ connection, uploads, local, onSent }) {
         error => ({ status: 'failed', errorCode: error.code }),
       );
     await updateEntry(clientId, changes);
+    reportProgress(0);
     await flushEntries();
   }
 
@@ -97,14 +99,19 @@ export async function createOutbox({ connection, uploads, local, onSent }) {
     discardEntries,
     stop: () => clearTimeout(retryTimer),
 
-    /** Resolves once `{profileId, chatId, type, text | file}` is on disk. */
+    /** Resolves once `{profileId, chatId, type, text | file}` is on disk, or rejects and adds nothing. */
     async addEntry(content) {
-      const entry = {
-        ...content,
-        clientId: uuid.v4(),
-        status: content.file ? 'uploading' : 'waiting',
-      };
-      await saveEntries([...getEntries(), entry]);
+      const clientId = uuid.v4();
+      const entry = { ...content, clientId, status: content.file ? 'uploading' : 'waiting' };
+      unsavedIds.add(clientId);
+      try {
+        await saveEntries([...getEntries(), entry]);
+      } catch (error) {
+        await removeEntries(other => other === entry);
+        throw error;
+      } finally {
+        unsavedIds.delete(clientId);
+      }
       if (entry.file) uploadEntry(entry);
       else flushEntries();
     },

@@ -6,6 +6,13 @@ export const EMPTY_SCOPE = { chats: {}, threads: {} };
 export const isFromOther = (message, readerId) =>
   Boolean(message.senderProfileId) && message.senderProfileId !== readerId;
 
+/** `readAt` is null until the reader first opens the chat. */
+export const isUnread = (message, readerId, readAt) =>
+  isFromOther(message, readerId) && !(readAt >= message.sentAt);
+
+/** True when `thread` holds every message that was sent after `readAt`. */
+export const reachesReadMark = ([oldest], readAt) => oldest.sequence === 1 || readAt >= oldest.sentAt;
+
 const setThread = (state, chatId, messages) => ({
   ...state,
   threads: { ...state.threads, [chatId]: messages },
@@ -19,7 +26,9 @@ export const patchChat = (state, chatId, changes) => ({
 /** Stores `chat`. Its thread restarts from the last message unless it is within `maxGap` of it. */
 export function putChat(state, chat, maxGap) {
   const thread = state.threads[chat.id];
-  const canCatchUp = thread && chat.lastMessage.sequence - thread.at(-1).sequence <= maxGap;
+  // The server erases the media previews of a member who leaves, so the copies here go too.
+  const hasJustLeft = chat.partner.hasLeft && !state.chats[chat.id]?.partner.hasLeft;
+  const canCatchUp = thread && !hasJustLeft && chat.lastMessage.sequence - thread.at(-1).sequence <= maxGap;
   return setThread(
     patchChat(state, chat.id, chat),
     chat.id,
@@ -29,7 +38,7 @@ export function putChat(state, chat, maxGap) {
 
 export function keepChats(state, isKept) {
   const filterById = byId =>
-    Object.fromEntries(Object.entries(byId).filter(([chatId]) => isKept(chatId)));
+    Object.fromEntries(Object.entries(byId).filter(([chatId]) => isKept(state.chats[chatId])));
   return { chats: filterById(state.chats), threads: filterById(state.threads) };
 }
 
@@ -48,16 +57,20 @@ export function mergeMessages(state, chatId, messages) {
 /** Applies the message that directly follows the chat's `lastMessage`. */
 export function advanceChat(state, message, readerId) {
   const { id, readAt, unreadCount } = state.chats[message.chatId];
-  const isUnread = isFromOther(message, readerId) && !(readAt >= message.sentAt);
-  const changes = { lastMessage: message, unreadCount: unreadCount + Number(isUnread) };
+  const addedCount = Number(isUnread(message, readerId, readAt));
+  const changes = { lastMessage: message, unreadCount: unreadCount + addedCount };
   return mergeMessages(patchChat(state, id, changes), id, [message]);
 }
 
 export function applyReadMark(state, { chatId, readerId: markerId, readAt }, readerId) {
   const chat = state.chats[chatId];
-  if (markerId === chat?.partner.id) return patchChat(state, chatId, { partnerReadAt: readAt });
-  if (markerId === readerId && readAt >= chat?.lastMessage.sentAt) {
-    return patchChat(state, chatId, { readAt, unreadCount: 0 });
-  }
-  return state;
+  if (markerId === chat.partner.id) return patchChat(state, chatId, { partnerReadAt: readAt });
+  if (markerId !== readerId || readAt < chat.readAt) return state;
+
+  const thread = state.threads[chatId];
+  const isCurrent = thread.at(-1).sequence >= chat.lastMessage.sequence;
+  const unreadCount = isCurrent && reachesReadMark(thread, readAt)
+    ? thread.filter(message => isUnread(message, readerId, readAt)).length
+    : chat.unreadCount;
+  return patchChat(state, chatId, { readAt, unreadCount });
 }

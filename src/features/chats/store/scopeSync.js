@@ -24,6 +24,7 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
   const chatsPath = getChatsPath(scope);
   const profileId = scope === WALI_SCOPE ? undefined : scope;
   const queue = new PQueue({ concurrency: 1 });
+  let isCatchUpQueued = false;
   let isStopped = false;
 
   const getState = () => store.getState()[scope] ?? EMPTY_SCOPE;
@@ -32,11 +33,21 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
     if (!isStopped) store.setState({ [scope]: change(getState(), ...args) });
   }
 
-  /** A task that fails leaves the state behind, so the connection restarts to catch up. */
-  const enqueueTask = task => queue.add(task).catch(() => isStopped || connection.restart());
+  /** Resolves to whether `task` succeeded. */
+  const enqueueTask = task =>
+    queue.add(async () => {
+      if (isStopped) return false;
+      try {
+        await task();
+        return true;
+      } catch {
+        // The state is now behind. Reconnecting catches up, with the connection's backoff.
+        if (!isStopped && !isCatchUpQueued) connection.restart();
+        return false;
+      }
+    });
 
-  function markRead(chatId) {
-    const readAt = getState().chats[chatId].lastMessage.sentAt;
+  function sendReadMark(chatId, readAt) {
     updateState(applyReadMark, { chatId, readerId, readAt }, readerId);
     connection.request('chat.read', { chatId, profileId, readAt }).catch(ignoreError);
   }
@@ -48,14 +59,17 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
   }
 
   async function storeChat(chat) {
-    const wasReadOffline =
-      chat.unreadCount > 0 && getState().chats[chat.id]?.readAt >= chat.lastMessage.sentAt;
-    updateState(putChat, chat, MAX_CATCH_UP_MESSAGES);
-    if (wasReadOffline) markRead(chat.id);
-
+    const getReadAt = () => getState().chats[chat.id]?.readAt;
     const getNewest = () => getState().threads[chat.id].at(-1);
+    const isReadMarkUnsent = getReadAt() > (chat.readAt ?? '');
+    const readAt = isReadMarkUnsent ? getReadAt() : chat.readAt;
+    updateState(putChat, { ...chat, readAt }, MAX_CATCH_UP_MESSAGES);
+
     let isBehind = getNewest().sequence < chat.lastMessage.sequence;
-    while (isBehind) isBehind = await fetchMessages(chat.id, { after: getNewest().sentAt });
+    while (isBehind && !isStopped) {
+      isBehind = await fetchMessages(chat.id, { after: getNewest().sentAt });
+    }
+    if (isReadMarkUnsent) sendReadMark(chat.id, getReadAt());
   }
 
   async function fetchAllChats() {
@@ -68,8 +82,17 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
     } while (cursor);
 
     const chatIds = new Set(chats.map(chat => chat.id));
-    updateState(keepChats, chatId => chatIds.has(chatId));
+    updateState(keepChats, chat => chatIds.has(chat.id));
     await Promise.all(chats.map(storeChat));
+  }
+
+  function catchUp() {
+    if (isCatchUpQueued) return;
+    isCatchUpQueued = true;
+    enqueueTask(() => {
+      isCatchUpQueued = false;
+      return fetchAllChats();
+    });
   }
 
   async function fetchChat(chatId) {
@@ -77,7 +100,7 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
       await storeChat(await api.get(`${chatsPath}/${chatId}`));
     } catch (error) {
       if (error.code !== 'chat_unavailable') throw error;
-      updateState(keepChats, otherId => otherId !== chatId);
+      updateState(keepChats, chat => chat.id !== chatId);
     }
   }
 
@@ -97,7 +120,6 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
 
   const refreshChat = data => data.scope === scope && fetchChat(data.chatId);
   const tasksByEvent = {
-    ready: fetchAllChats,
     'message.new': receiveMessage,
     'chat.updated': refreshChat,
     'chat.ended': refreshChat,
@@ -106,13 +128,20 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
   };
 
   return {
-    markRead,
+    catchUp,
+    markRead: chatId => sendReadMark(chatId, getState().threads[chatId].at(-1).sentAt),
     handleEvent: (event, data) =>
       tasksByEvent[event] && enqueueTask(() => tasksByEvent[event](data)),
-    catchUp: () => connection.isReady() && enqueueTask(fetchAllChats),
     reloadChat: chatId => enqueueTask(() => fetchChat(chatId)),
-    addMessage: message => enqueueTask(() => applyMessage(message)),
     loadOlder: chatId => fetchMessages(chatId, { before: getState().threads[chatId][0].sentAt }),
+
+    /** Adds an acknowledged message. Resolves to false if its thread is still behind it. */
+    async addMessage(message) {
+      await enqueueTask(() => applyMessage(message));
+      const thread = getState().threads[message.chatId];
+      return !thread || thread.at(-1).sequence >= message.sequence;
+    },
+
     stop() {
       isStopped = true;
     },

@@ -1,23 +1,20 @@
 import { createStore } from 'zustand/vanilla';
+import { ignoreError } from '../../../services/ignoreError';
+import { getMessageKey } from './messageKey';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
 const IDLE = { noteId: null, status: 'paused', positionMs: 0 };
-
-/** The id that a message keeps from the outbox into the thread. */
-export const getMessageKey = message =>
-  message.clientId
-    ? `${message.senderProfileId ?? message.profileId} ${message.clientId}`
-    : message.id;
 
 /** Plays one voice note at a time. `status` is `loading`, `playing` or `paused`. */
 export function createVoicePlayer({ player, getMediaUri }) {
   const store = createStore(() => ({ ...IDLE, rate: PLAYBACK_RATES[0] }));
   const isCurrent = note => store.getState().noteId === getMessageKey(note);
-  const hasStatus = status => store.getState().status === status;
+  const hasStatus = (note, status) => isCurrent(note) && store.getState().status === status;
+  const isActive = note => hasStatus(note, 'loading') || hasStatus(note, 'playing');
 
   async function stopWith(state) {
     store.setState(state);
-    await player.stopPlayback();
+    await player.stopPlayback().catch(ignoreError);
   }
 
   async function playNote(note) {
@@ -25,16 +22,16 @@ export function createVoicePlayer({ player, getMediaUri }) {
     await stopWith({ noteId: getMessageKey(note), status: 'loading', positionMs });
     try {
       const uri = await getMediaUri(note);
-      if (!isCurrent(note) || !hasStatus('loading')) return;
+      if (!hasStatus(note, 'loading')) return;
       store.setState({ status: 'playing' });
       await player.startPlayback(uri, {
-        positionMs,
+        positionMs: store.getState().positionMs,
         rate: store.getState().rate,
-        onProgress: currentMs => isCurrent(note) && store.setState({ positionMs: currentMs }),
+        onProgress: currentMs => hasStatus(note, 'playing') && store.setState({ positionMs: currentMs }),
         onEnd: () => isCurrent(note) && store.setState(IDLE),
       });
     } catch (error) {
-      if (!isCurrent(note) || hasStatus('paused')) return;
+      if (!isActive(note)) return;
       store.setState(IDLE);
       throw error;
     }
@@ -47,18 +44,19 @@ export function createVoicePlayer({ player, getMediaUri }) {
     stopPlayback: () => stopWith(IDLE),
 
     async seekNote(note, positionMs) {
-      if (!isCurrent(note) || !hasStatus('playing')) {
-        return stopWith({ noteId: getMessageKey(note), status: 'paused', positionMs });
+      if (!isActive(note)) {
+        await stopWith({ noteId: getMessageKey(note), status: 'paused', positionMs });
+        return;
       }
       store.setState({ positionMs });
-      return player.seekPlayback(positionMs);
+      if (hasStatus(note, 'playing')) await player.seekPlayback(positionMs);
     },
 
     async cycleRate() {
       const rateIndex = PLAYBACK_RATES.indexOf(store.getState().rate);
       const rate = PLAYBACK_RATES[(rateIndex + 1) % PLAYBACK_RATES.length];
       store.setState({ rate });
-      if (hasStatus('playing')) await player.setPlaybackRate(rate);
+      if (store.getState().status === 'playing') await player.setPlaybackRate(rate);
     },
   };
 }

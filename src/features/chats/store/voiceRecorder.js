@@ -6,7 +6,7 @@ const MIN_DURATION_MS = 500;
 const IDLE = { phase: 'idle', elapsedMs: 0, levels: [] };
 
 /** Reduces levels from 0 to 1 to a fixed number of bars, scaled to the loudest. */
-export function buildWaveform(levels) {
+function buildWaveform(levels) {
   const peak = Math.max(...levels, 0.01);
   return Array.from({ length: LIMITS.waveformBars }, (_, barIndex) => {
     const start = Math.floor((barIndex * levels.length) / LIMITS.waveformBars);
@@ -18,43 +18,36 @@ export function buildWaveform(levels) {
 }
 
 /**
- * Records one voice note. `phase` is `idle`, `held` (a finger is down), `locked` (hands-free) or
- * `stopped` (kept, to be sent or discarded). The microphone's calls run in order, so a release that
- * overtakes the start cannot leave it on.
+ * Records one voice note. `phase` is `idle`, `held` (a finger is down) or `locked` (hands-free). Every
+ * note that is not discarded goes to `onRecorded`, and `onSend` follows if it is to be sent. The
+ * microphone's calls run in order, so a release that overtakes the start cannot leave it on.
  */
-export function createVoiceRecorder({ recorder, permissions, onRecorded, onDenied, onError }) {
+export function createVoiceRecorder({ recorder, permissions, onRecorded, onSend, onDenied, onError }) {
   const store = createStore(() => IDLE);
   const queue = new PQueue({ concurrency: 1 });
-  let isRecording = false;
-  let recording = null;
+
+  const hasPhase = phase => store.getState().phase === phase;
 
   const enqueueStep = step =>
-    queue.add(step).catch(error => {
-      store.setState(IDLE);
-      onError(error);
+    queue.add(async () => {
+      try {
+        await step();
+      } catch (error) {
+        store.setState(IDLE);
+        onError(error);
+      }
     });
-
-  async function stopMicrophone() {
-    if (!isRecording) return;
-    isRecording = false;
-    recording = await recorder.stopRecording();
-  }
-
-  const stopAndKeep = () =>
-    enqueueStep(async () => {
-      if (!isRecording) return;
-      await stopMicrophone();
-      store.setState(recording ? { phase: 'stopped' } : IDLE);
-    });
+  const enqueueIfHeld = step => enqueueStep(() => hasPhase('held') && step());
+  const enqueueIfRecording = step => enqueueStep(() => !hasPhase('idle') && step());
 
   function handleProgress({ elapsedMs, level }) {
-    if (!isRecording) return;
+    if (hasPhase('idle')) return;
     store.setState(state => ({ elapsedMs, levels: [...state.levels, level] }));
-    if (elapsedMs >= LIMITS.voiceSeconds * SECOND_MS) stopAndKeep();
+    if (elapsedMs >= LIMITS.voiceSeconds * SECOND_MS) enqueueIfRecording(keepNote);
   }
 
   async function startMicrophone(phase) {
-    if (store.getState().phase !== 'idle') return;
+    if (!hasPhase('idle')) return;
     // The system prompt takes the finger off the button, so this press only asks.
     if ((await permissions.checkPermission('microphone')) !== 'granted') {
       if ((await permissions.requestPermission('microphone')) !== 'granted') onDenied();
@@ -62,41 +55,44 @@ export function createVoiceRecorder({ recorder, permissions, onRecorded, onDenie
     }
     store.setState({ phase });
     await recorder.startRecording(handleProgress);
-    isRecording = true;
   }
 
-  async function takeRecording() {
-    await stopMicrophone();
+  async function finishNote() {
+    const recording = await recorder.stopRecording();
+    if (!recording) throw new Error('The recorder captured no audio');
     const { elapsedMs, levels } = store.getState();
-    const note = recording && {
-      recording,
-      durationSec: toVoiceSeconds(elapsedMs / SECOND_MS),
-      waveform: buildWaveform(levels),
-    };
-    recording = null;
+    const durationSec = toVoiceSeconds(elapsedMs / SECOND_MS);
+    await onRecorded({ recording, durationSec, waveform: buildWaveform(levels) });
+  }
+
+  async function keepNote() {
+    await finishNote();
     store.setState(IDLE);
-    return note;
   }
 
-  async function sendRecording() {
-    const note = await takeRecording();
-    if (note) await onRecorded(note);
+  async function sendNote() {
+    await finishNote();
+    await onSend();
+    store.setState(IDLE);
   }
 
-  const whileHeld = step => enqueueStep(() => store.getState().phase === 'held' && step());
+  async function discardNote() {
+    store.setState(IDLE);
+    await recorder.stopRecording();
+  }
+
   const setLocked = () => store.setState({ phase: 'locked' });
 
   return {
     store,
-    stopAndKeep,
     startRecording: phase => enqueueStep(() => startMicrophone(phase)),
-    lockRecording: () => whileHeld(setLocked),
+    lockRecording: () => enqueueIfHeld(setLocked),
     /** A tap is too short to hold speech, so it records hands-free instead. */
     releaseHold: () =>
-      whileHeld(() =>
-        store.getState().elapsedMs < MIN_DURATION_MS ? setLocked() : sendRecording(),
-      ),
-    sendRecording: () => enqueueStep(sendRecording),
-    discardRecording: () => enqueueStep(takeRecording),
+      enqueueIfHeld(() => (store.getState().elapsedMs < MIN_DURATION_MS ? setLocked() : sendNote())),
+    interruptHold: () => enqueueIfHeld(keepNote),
+    keepRecording: () => enqueueIfRecording(keepNote),
+    sendRecording: () => enqueueIfRecording(sendNote),
+    discardRecording: () => enqueueIfRecording(discardNote),
   };
 }

@@ -1,11 +1,18 @@
 import { WALI_SCOPE } from '@rifqa/rules';
 import { View } from 'react-native';
+import styled from 'styled-components/native';
 import { Button, Footer, ListRow, Sheet, Text } from '../../../components';
 import { useLocale, useSheet } from '../../../hooks';
+import { colors } from '../../../theme';
 import { ChatView, EndChatSheet, useChatState } from '../../chats';
 import { ReportSheet } from '../../safety';
 import { useAccount } from '../../session';
 import { LargeText } from '../components/LargeText';
+
+const RuledFooter = styled(Footer)`
+  border-top-width: 1px;
+  border-top-color: ${colors.hairline};
+`;
 
 export function WaliChat({ navigation, route }) {
   const { chatId } = route.params;
@@ -22,7 +29,7 @@ export function WaliChat({ navigation, route }) {
   }
 
   const renderFooter = () => (
-    <Footer>
+    <RuledFooter>
       <Text variant="caption" color="textSecondary" align="center">
         {t('chat.readOnly')}
       </Text>
@@ -32,7 +39,7 @@ export function WaliChat({ navigation, route }) {
         label={t('chat.end')}
         onPress={() => sheet.open('end')}
       />
-    </Footer>
+    </RuledFooter>
   );
 
   return (

@@ -26,11 +26,12 @@ import { LargeText } from '../components/LargeText';
 function WardChats({ ward, chats, onOpenChat }) {
   const { t } = useLocale();
   const activeChats = chats.filter(chat => chat.state === 'active');
+  const title = t('waliView.chatsOf', { name: ward.firstName });
   return (
-    <Column>
+    <Column role="group" aria-label={title}>
       <Row>
         <Flex>
-          <Heading variant="label">{t('waliView.chatsOf', { name: ward.firstName })}</Heading>
+          <Heading variant="label">{title}</Heading>
         </Flex>
         {activeChats.length > 0 && (
           <Text variant="small" color="textSecondary">
