@@ -1,6 +1,8 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colors, spacing } from '../theme';
 import { ErrorBar } from './Notice';
@@ -10,9 +12,16 @@ const BarFrame = styled.View`
   padding: ${spacing.xs}px ${spacing.md}px;
 `;
 
+/** A tab bar keeps a list clear of the home indicator. Without one, the list's padding must. */
+function useBottomInset() {
+  const insets = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+}
+
 /** A list from `useApiList` with its loading, empty, error and end states. */
 export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...props }) {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const paddingBottom = inset + useBottomInset();
   const { items, error, hasMore, isNextPageError } = list;
   // The offline bar already explains that failure.
   const hasRefreshError = items && error && !isNextPageError && error.code !== 'offline';
@@ -48,7 +57,7 @@ export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...
       <FlashList
         data={items}
         keyExtractor={item => item.id}
-        contentContainerStyle={{ padding: inset, paddingTop: spacing.sm }}
+        contentContainerStyle={{ padding: inset, paddingTop: spacing.sm, paddingBottom }}
         // New items arrive at the top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={renderEmpty()}

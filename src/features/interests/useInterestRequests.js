@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks';
 import { ignoreError } from '../../services/ignoreError';
+import { replaceListItems } from '../../services/queryCache';
 import { useActiveProfile } from '../session';
 import { refreshInterests } from './interestCache';
 
@@ -38,11 +39,20 @@ export function useInterestRequests(member) {
     return { chatId };
   }
 
+  // The card changes at once, so that its buttons cannot be pressed again while the list reloads.
+  const createResolver = (action, state) => async interestId => {
+    const { chatId } = await postChange(`/${interestId}/${action}`);
+    replaceListItems(queryClient, `${profile.path}/interests`, {
+      isMatch: interest => interest.id === interestId,
+      getReplacements: interest => [{ ...interest, state, chatId }],
+    });
+  };
+
   return {
     sendInterest: message =>
       postChange('', { body: { toProfileId: member.id, message }, interestStatus: 'sent' }),
-    acceptInterest: interestId => postChange(`/${interestId}/accept`),
-    declineInterest: interestId => postChange(`/${interestId}/decline`),
-    withdrawInterest: interestId => postChange(`/${interestId}/withdraw`),
+    acceptInterest: createResolver('accept', 'accepted'),
+    declineInterest: createResolver('decline', 'declined'),
+    withdrawInterest: createResolver('withdraw', 'withdrawn'),
   };
 }

@@ -29,6 +29,9 @@ const Dot = styled.View`
   background-color: ${colors.surface};
 `;
 
+// A vertical drag is left to the scroll view.
+const requireHorizontalDrag = gesture => gesture.activeOffsetX([-10, 10]);
+
 export function PhotoCarousel({ photos, size }) {
   const { t } = useLocale();
   const [activeIndex, setActiveIndex] = useState(0);
@@ -52,10 +55,10 @@ export function PhotoCarousel({ photos, size }) {
           <Carousel
             data={photos}
             loop={false}
-            scrollEnabled={photos.length > 1}
+            overscrollEnabled={false}
             style={size}
             renderItem={({ item }) => <Photo photo={item} style={size} />}
-            onConfigurePanGesture={gesture => gesture.activeOffsetX([-10, 10])}
+            onConfigurePanGesture={requireHorizontalDrag}
             onSnapToItem={setActiveIndex}
           />
         </View>

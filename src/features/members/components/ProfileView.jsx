@@ -117,6 +117,7 @@ export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMen
     <Flex style={{ backgroundColor: colors.page }}>
       <ScrollView
         tabIndex={0}
+        contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsOverPhoto(nativeEvent.contentOffset.y < photoEndOffset)}
       >
