@@ -20,8 +20,8 @@ export function selectNearestMembers(viewer, { filters, radiusKm, afterKey, rowC
   if (afterKey) conditions.push(sql`(${chordLength}, member.recency_rank) > (${join(afterKey)})`);
 
   // GiST can order only by distances, so the rank is written as its distance from 0.
-  // The subquery hides the limit from the planner, which then prefers the ordered scan.
-  // Given the number, it fetches and sorts every match whenever it underestimates their count.
+  // The planner underestimates the rows in a bounding box. Hiding the limit in a subquery keeps it
+  // from concluding that fetching and sorting all of them is as cheap as the ordered scan.
   return sql`
     select ${chordLength} as chord_length, member.recency_rank, ${CARD_COLUMNS},
       ${buildRelationColumns(viewer, now)}
