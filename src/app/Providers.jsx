@@ -4,9 +4,9 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { NotifierWrapper } from 'react-native-notifier';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { BannerHost } from '../components';
 import { useLocale } from '../hooks';
 import { PlatformContext } from '../platform/PlatformContext';
 import { ServicesContext } from '../services/ServicesContext';
@@ -28,7 +28,8 @@ export const Providers = ({ services, children }) => (
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
                   <StatusBar barStyle="dark-content" />
-                  <NotifierWrapper>{children}</NotifierWrapper>
+                  {children}
+                  <BannerHost />
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
