@@ -42,8 +42,9 @@ async function insertWoman({ db, clock }, overrides) {
     ...fields,
     ...resolvePosition(position, fields.city),
   };
-  await db.execute(sql`insert into accounts ${buildValues(account)}`);
-  await db.execute(sql`insert into profiles ${buildValues(profile)}`);
+  await db.execute(sql`
+    with owner as (insert into accounts ${buildValues(account)})
+    insert into profiles ${buildValues(profile)}`);
   return profile;
 }
 
