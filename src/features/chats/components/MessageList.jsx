@@ -18,6 +18,7 @@ export function MessageList({ rows, chat, wardName, onReachOldest, onViewPhoto }
   const isAnimated = !useReducedMotion();
   const listRef = useRef(null);
   const heightRef = useRef(0);
+  const topSequenceRef = useRef(null);
   const [isNearEnd, setIsNearEnd] = useState(true);
   const [unreadIndex] = useState(() => rows.findIndex(row => row.startsUnread));
   const scrollToNewest = () => listRef.current.scrollToEnd({ animated: false });
@@ -28,14 +29,26 @@ export function MessageList({ rows, chat, wardName, onReachOldest, onViewPhoto }
     if (sendingId) listRef.current.scrollToEnd({ animated: isAnimated });
   }, [sendingId, isAnimated]);
 
+  // The list's own anchoring drifts when a page lands right above the viewport, where its rows are
+  // measured at once. The reader is then waiting at the top, so no fling is interrupted.
+  const oldestSequence = rows[0].message.sequence;
+  useEffect(() => {
+    if (topSequenceRef.current > oldestSequence) {
+      listRef.current.scrollToIndex({ index: topSequenceRef.current - oldestSequence });
+    }
+  }, [oldestSequence]);
+
   // A list that opens at its first row reports no scroll.
   function trackInitialPosition() {
     if (unreadIndex !== 0) return;
     const list = listRef.current;
-    setIsNearEnd(list.getChildContainerDimensions().height - list.getWindowSize().height < NEAR_END_DISTANCE);
+    setIsNearEnd(
+      list.getChildContainerDimensions().height - list.getWindowSize().height < NEAR_END_DISTANCE,
+    );
   }
 
   function trackScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
+    topSequenceRef.current = contentOffset.y <= 0 ? oldestSequence : null;
     setIsNearEnd(
       contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE,
     );
@@ -72,7 +85,7 @@ export function MessageList({ rows, chat, wardName, onReachOldest, onViewPhoto }
         onLoad={trackInitialPosition}
         onScroll={trackScroll}
         onStartReached={onReachOldest}
-        onStartReachedThreshold={1}
+        onStartReachedThreshold={3}
       />
       {!isNearEnd && (
         <IconButton
