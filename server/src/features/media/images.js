@@ -3,6 +3,8 @@ import sharp from 'sharp';
 
 const CARD_SIZE = { width: 900, height: 1200 };
 const JPEG_OPTIONS = { quality: 80 };
+// Optimized coding buffers the whole image, and glibc then keeps that memory for every thread.
+const LARGE_JPEG_OPTIONS = { ...JPEG_OPTIONS, optimizeCoding: false };
 const THUMBNAIL_EDGE = 240;
 const BLUR_SOURCE_EDGE = 16;
 const TEASER_SOURCE_EDGE = 4;
@@ -31,7 +33,7 @@ async function normalizeImage(bytes) {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg(JPEG_OPTIONS)
+    .jpeg(LARGE_JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUnreadable);
 }
@@ -72,7 +74,10 @@ function renderThumbnail(full) {
 }
 
 const renderCard = full =>
-  encodeJpeg(sharp(full.data).resize({ ...CARD_SIZE, fit: 'outside', withoutEnlargement: true }));
+  sharp(full.data)
+    .resize({ ...CARD_SIZE, fit: 'outside', withoutEnlargement: true })
+    .jpeg(LARGE_JPEG_OPTIONS)
+    .toBuffer();
 
 /** Returns the renditions and the preview that an image needs for `purpose`. */
 export async function processImage(bytes, purpose) {
