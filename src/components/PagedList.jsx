@@ -8,6 +8,10 @@ import { colors, spacing } from '../theme';
 import { ErrorBar } from './Notice';
 import { LoadError, Skeleton } from './QueryView';
 
+const EmptyFrame = styled.View`
+  padding-top: ${spacing.xxl}px;
+`;
+
 const BarFrame = styled.View`
   padding: ${spacing.xs}px ${spacing.md}px;
 `;
@@ -33,11 +37,9 @@ export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...
   }
 
   function renderEmpty() {
-    if (items) return empty;
-    return error ? (
-      <LoadError error={error} onRetry={list.refresh} />
-    ) : (
-      <Skeleton height={rowHeight} />
+    if (!items && !error) return <Skeleton height={rowHeight} />;
+    return (
+      <EmptyFrame>{items ? empty : <LoadError error={error} onRetry={list.refresh} />}</EmptyFrame>
     );
   }
 

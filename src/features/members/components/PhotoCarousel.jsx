@@ -56,6 +56,9 @@ export function PhotoCarousel({ photos, size }) {
             data={photos}
             loop={false}
             overscrollEnabled={false}
+            // The default mode undoes a drag of any length if the finger stops before it lifts.
+            snapMode="nearest"
+            snapMomentum={0.12}
             style={size}
             renderItem={({ item }) => <Photo photo={item} style={size} />}
             onConfigurePanGesture={requireHorizontalDrag}
