@@ -10,7 +10,6 @@ const COMMON_ANSWERS = {
   createdFor: 'self',
   city: CITIES.leeds,
   ethnicity: 'pakistani',
-  position: { lat: 53.83, lng: -1.6 },
   languages: ['en', 'ur'],
   faithLevel: 'practicing',
   prayer: 'always',
@@ -46,15 +45,18 @@ const MEMBERS = {
     createdFor: 'daughter',
     profession: 'Pharmacist',
     city: CITIES.bradford,
-    position: { lat: 53.832, lng: -1.604 },
+    position: { lat: 53.83, lng: -1.78 },
   }),
-  idris: describeMan('Idris', 30, { isVerified: false, profession: 'Teacher' }),
+  idris: describeMan('Idris', 30, {
+    isVerified: false,
+    profession: 'Teacher',
+    position: { lat: 53.92, lng: -1.82 },
+  }),
   bilal: describeMan('Bilal', 29, {
     createdFor: 'sibling',
     city: CITIES.sheffield,
-    position: null,
   }),
-  hamza: describeMan('Hamza', 33, { city: CITIES.manchester, position: null }),
+  hamza: describeMan('Hamza', 33, { city: CITIES.manchester }),
 };
 
 const CHILDREN = {
