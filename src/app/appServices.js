@@ -4,6 +4,7 @@ import { createI18n } from '../i18n/createI18n';
 import { createApi } from '../services/api';
 import { createConnectivity } from '../services/connectivity';
 import { ignoreError } from '../services/ignoreError';
+import { createInitialUrlReader } from '../services/initialUrl';
 import { createQueryClient, invalidateAll } from '../services/queryCache';
 
 /** The services that last as long as the app runs, whoever is signed in. */
@@ -38,6 +39,7 @@ export function createAppServices(platform) {
     queryClient,
     selectLanguage,
     restoreLanguage,
+    takeInitialUrl: createInitialUrlReader(),
     navigationRef: createNavigationContainerRef(),
     refreshQueries: () => invalidateAll(queryClient),
   };

@@ -18,7 +18,8 @@ export const useScrubGesture = ({ onStart, onMove }) =>
 /** Makes a view a slider for screen readers. `onStep` receives 1 or -1. */
 export const getAdjustableProps = ({ label, min, max, value, valueText, onStep }) => ({
   accessible: true,
-  role: 'slider',
+  // iOS ignores `role: 'slider'`, and VoiceOver then offers no adjustment.
+  accessibilityRole: 'adjustable',
   'aria-label': label,
   'aria-valuemin': min,
   'aria-valuemax': max,

@@ -1,3 +1,4 @@
+export { getActivatableProps } from './activatable';
 export { getAdjustableProps, useScrubGesture } from './adjustable';
 export { BannerHost, showBanner } from './Banner';
 export { Button } from './Button';

@@ -1,6 +1,24 @@
 /** Each language is imported on first use, so only the one in use is parsed at start. */
-// prettier-ignore
 export const CATALOG_LOADERS = {
   en: () => [import('../../locales/en/app.json'), import('../../locales/en/names.json')],
   ar: () => [import('../../locales/ar/app.json'), import('../../locales/ar/names.json')],
+  ur: () => [import('../../locales/ur/app.json'), import('../../locales/ur/names.json')],
+  fa: () => [import('../../locales/fa/app.json'), import('../../locales/fa/names.json')],
+  ps: () => [import('../../locales/ps/app.json'), import('../../locales/ps/names.json')],
+  id: () => [import('../../locales/id/app.json'), import('../../locales/id/names.json')],
+  ms: () => [import('../../locales/ms/app.json'), import('../../locales/ms/names.json')],
+  tr: () => [import('../../locales/tr/app.json'), import('../../locales/tr/names.json')],
+  az: () => [import('../../locales/az/app.json'), import('../../locales/az/names.json')],
+  uz: () => [import('../../locales/uz/app.json'), import('../../locales/uz/names.json')],
+  kk: () => [import('../../locales/kk/app.json'), import('../../locales/kk/names.json')],
+  ru: () => [import('../../locales/ru/app.json'), import('../../locales/ru/names.json')],
+  bn: () => [import('../../locales/bn/app.json'), import('../../locales/bn/names.json')],
+  hi: () => [import('../../locales/hi/app.json'), import('../../locales/hi/names.json')],
+  fr: () => [import('../../locales/fr/app.json'), import('../../locales/fr/names.json')],
+  de: () => [import('../../locales/de/app.json'), import('../../locales/de/names.json')],
+  nl: () => [import('../../locales/nl/app.json'), import('../../locales/nl/names.json')],
+  es: () => [import('../../locales/es/app.json'), import('../../locales/es/names.json')],
+  sq: () => [import('../../locales/sq/app.json'), import('../../locales/sq/names.json')],
+  bs: () => [import('../../locales/bs/app.json'), import('../../locales/bs/names.json')],
+  ku: () => [import('../../locales/ku/app.json'), import('../../locales/ku/names.json')],
 };

@@ -2,20 +2,15 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
 import { getLayoutDirection, OverlayHost } from '../components';
-import { usePlatform, useServices } from '../hooks';
+import { useServices } from '../hooks';
 import { colors } from '../theme';
 import { getScreens, WARD_SCREENS } from './screenGroups';
+import { useLinking } from './useLinking';
 
 const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 const EXPIRED_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
-
-/** The paths of the links in emails. */
-const LINKED_SCREENS = {
-  Tabs: { screens: { Interests: 'interests', Chats: 'chats', Profile: 'profile' } },
-  WaliHome: 'wali',
-};
 
 const renderScreens = screens =>
   Object.entries(screens).map(([name, component]) => (
@@ -29,15 +24,10 @@ const renderScreens = screens =>
 
 export function RootNavigator() {
   const { session, navigationRef } = useServices();
-  const { linkPrefixes } = usePlatform().config;
   const { account, isExpired } = useStore(session.store);
   const { key, screens } = getScreens(account);
   const wardIds = account?.wards.map(ward => ward.profileId).join();
-  const linking = {
-    enabled: linkPrefixes.length > 0 && 'WaliHome' in screens,
-    prefixes: linkPrefixes,
-    config: { initialRouteName: Object.keys(screens)[0], screens: LINKED_SCREENS },
-  };
+  const linking = useLinking(screens);
 
   return (
     <NavigationContainer

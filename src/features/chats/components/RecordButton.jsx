@@ -2,7 +2,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
-import { Center, getDirectionSign, Gradient, Icon } from '../../../components';
+import { Center, getActivatableProps, getDirectionSign, Gradient, Icon } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii, shadows, SPRING } from '../../../theme';
 
@@ -73,11 +73,10 @@ export function RecordButton({ recorder, isHeld, onStart }) {
       )}
       <GestureDetector gesture={hold}>
         <Animated.View
-          accessible
-          role="button"
-          aria-label={t('voice.record')}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() => onStart('locked')}
+          {...getActivatableProps({
+            label: t('voice.record'),
+            onActivate: () => onStart('locked'),
+          })}
           style={followFinger}
         >
           <GradientDisc icon="mic" />

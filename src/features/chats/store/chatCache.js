@@ -10,6 +10,7 @@ const getThreadKey = (scope, chatId) => `${getListKey(scope)}/${chatId}`;
 
 async function loadScope(cache, scope) {
   const chats = await cache.getItem(getListKey(scope));
+  if (!chats || !Object.values(chats).every(chat => chat?.partner && chat.lastMessage)) return null;
   const threads = await Promise.all(
     Object.values(chats).map(async chat => {
       const messages = await cache.getItem(getThreadKey(scope, chat.id));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 import styled from 'styled-components/native';
-import { Center, Photo, PhotoViewer, Row, Tag } from '../../../components';
+import { Center, getActivatableProps, Photo, PhotoViewer, Row, Tag } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii } from '../../../theme';
 
@@ -45,12 +45,8 @@ export function PhotoCarousel({ photos, size }) {
     <View>
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View
-          accessible
           collapsable={false}
-          role="button"
-          aria-label={t('photos.view')}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={openViewer}
+          {...getActivatableProps({ label: t('photos.view'), onActivate: openViewer })}
         >
           <Carousel
             data={photos}

@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import {
   Center,
   Fill,
+  getActivatableProps,
   Icon,
   Photo,
   showBanner,
@@ -89,14 +90,7 @@ export function PhotoTile({ photo, label, isMain, onPress, onRemove, onUploaded 
   const uri = useUnsavedPhotoUri(photo);
   return (
     <View>
-      <Sortable.Touchable
-        accessible
-        role="button"
-        aria-label={label}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={onPress}
-        onTap={onPress}
-      >
+      <Sortable.Touchable {...getActivatableProps({ label, onActivate: onPress })} onTap={onPress}>
         <Photo photo={photo.file ? null : photo} iconSize={36} style={TILE_SHAPE}>
           {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
           <Caption>{isMain && <Tag tone="scrim" label={t('photos.main')} />}</Caption>

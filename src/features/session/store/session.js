@@ -4,6 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { ignoreError } from '../../../services/ignoreError';
 import { CACHE_PREFIX, createNamespace, LOCAL_PREFIX, removeKeys } from '../../../services/storage';
 
+const isAccount = value =>
+  [value?.profiles, value?.wards, value?.awaitedHandovers].every(Array.isArray);
+
 /** Holds the token and the latest answer of `GET /auth/me`. */
 export function createSession({ api, platform }) {
   const { tokenStore, storage, device, files, images } = platform;
@@ -59,7 +62,8 @@ export function createSession({ api, platform }) {
     async restoreSession() {
       const token = await tokenStore.getToken();
       if (!token) return;
-      const account = await cache.getItem('account');
+      const cachedAccount = await cache.getItem('account');
+      const account = isAccount(cachedAccount) ? cachedAccount : null;
       store.setState({ token, account });
       const refresh = refreshAccount();
       if (account) refresh.catch(ignoreError);
