@@ -21,4 +21,7 @@ export const CATALOG_LOADERS = {
   sq: () => [import('../../locales/sq/app.json'), import('../../locales/sq/names.json')],
   bs: () => [import('../../locales/bs/app.json'), import('../../locales/bs/names.json')],
   ku: () => [import('../../locales/ku/app.json'), import('../../locales/ku/names.json')],
+  ha: () => [import('../../locales/ha/app.json'), import('../../locales/ha/names.json')],
+  sw: () => [import('../../locales/sw/app.json'), import('../../locales/sw/names.json')],
+  so: () => [import('../../locales/so/app.json'), import('../../locales/so/names.json')],
 };
