@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { I18nManager } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
@@ -30,17 +30,26 @@ const Thumb = styled(Range)`
   border-color: ${colors.surface};
 `;
 
-/** One or two `thumbs`, each `{value, label, valueText}`, on whole steps. A tap moves one too. */
+/**
+ * One or two `thumbs`, each `{value, label, valueText}`, on whole steps. A tap moves one too.
+ * `onChange(value, index)` reports the thumb that moved.
+ */
 export function Slider({ min, max, thumbs, isMuted, onChange }) {
   const [travel, setTravel] = useState(0);
   const activeIndex = useRef(0);
   const values = thumbs.map(thumb => thumb.value);
   const offsets = values.map(value => ((value - min) / (max - min)) * travel);
 
+  // A gesture can still hold the callbacks of an earlier render.
+  const valuesRef = useRef(values);
+  useLayoutEffect(() => {
+    valuesRef.current = values;
+  });
+
   function setThumb(index, value) {
-    const clamped = Math.min(values[index + 1] ?? max, Math.max(values[index - 1] ?? min, value));
-    if (clamped === values[index] && !isMuted) return;
-    onChange(values.map((other, otherIndex) => (otherIndex === index ? clamped : other)));
+    const { current } = valuesRef;
+    const clamped = Math.min(current[index + 1] ?? max, Math.max(current[index - 1] ?? min, value));
+    if (clamped !== current[index] || isMuted) onChange(clamped, index);
   }
 
   function getValueAt({ x }) {

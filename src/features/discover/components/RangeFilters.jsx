@@ -43,7 +43,7 @@ export function AgeFilter({ filters: { ageMin, ageMax }, onChange }) {
           { value: ageMin, label: t('filters.youngest'), valueText: minText },
           { value: ageMax, label: t('filters.oldest'), valueText: maxText },
         ]}
-        onChange={([youngest, oldest]) => onChange({ ageMin: youngest, ageMax: oldest })}
+        onChange={(age, index) => onChange(index === 0 ? { ageMin: age } : { ageMax: age })}
       />
     </View>
   );
@@ -75,7 +75,7 @@ export function DistanceFilter({ filters: { maxKm }, onChange }) {
           max={stepsKm.length - 1}
           isMuted={isAnywhere}
           thumbs={[{ value: stepIndex, label: t('filters.distance'), valueText }]}
-          onChange={([index]) => onChange({ maxKm: stepsKm[index] })}
+          onChange={index => onChange({ maxKm: stepsKm[index] })}
         />
       </View>
       <Well>
