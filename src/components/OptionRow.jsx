@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { colors, radii, shadows, spacing } from '../theme';
 import { Icon, IconTile } from './Icon';
-import { Flex } from './layout';
+import { Column, Flex } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,7 +18,14 @@ const Frame = styled(Touchable)`
 `;
 
 /** One large answer to a question. It fills rose when chosen. */
-export const OptionRow = ({ icon, label, description, isSelected, onPress }) => (
+export const OptionRow = ({
+  icon,
+  label,
+  description,
+  isSelected,
+  restingMark = 'chevron-forward',
+  onPress,
+}) => (
   <Frame
     role="radio"
     aria-checked={isSelected}
@@ -38,9 +45,24 @@ export const OptionRow = ({ icon, label, description, isSelected, onPress }) => 
       )}
     </Flex>
     <Icon
-      name={isSelected ? 'checkmark' : 'chevron-forward'}
+      name={isSelected ? 'checkmark' : restingMark}
       size={20}
       color={isSelected ? 'onColor' : 'inactive'}
     />
   </Frame>
+);
+
+export const OptionRowGroup = ({ label, options, value, onChange }) => (
+  <Column role="radiogroup" aria-label={label}>
+    <Text weight="bold">{label}</Text>
+    {options.map(option => (
+      <OptionRow
+        key={option.value}
+        label={option.label}
+        restingMark="ellipse-outline"
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </Column>
 );

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useLocale } from '../../i18n/useLocale';
 import { ChipGroup } from '../Chip';
 import { Column } from '../layout';
+import { OptionRowGroup } from '../OptionRow';
 import { FieldError } from './FieldFrame';
 
 /** Returns the translated options of a profile field. A field outside CHOICES is a boolean. */
@@ -21,14 +22,15 @@ export function useChoiceOptions(name, gender) {
   }, [name, gender, t, language, formatChoice]);
 }
 
-/** With `isOptional`, pressing the chosen chip clears it. */
-export function ChoiceField({ control, name, gender, isOptional }) {
+/** Chips, or large rows with `isProminent`. With `isOptional`, pressing the chosen one clears it. */
+export function ChoiceField({ control, name, gender, isOptional, isProminent }) {
   const { t } = useLocale();
   const { field, fieldState } = useController({ control, name });
   const options = useChoiceOptions(name, gender);
+  const Group = isProminent ? OptionRowGroup : ChipGroup;
   return (
     <Column>
-      <ChipGroup
+      <Group
         label={t(`fields.${name}`)}
         options={options}
         value={field.value}

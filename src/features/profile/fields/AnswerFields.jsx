@@ -38,13 +38,14 @@ export function BasicsFields({ control, subject: { gender, context } }) {
 }
 
 const ChoiceFields = ({ names, control, subject, isOptional }) =>
-  names.map(name => (
+  names.map((name, index) => (
     <ChoiceField
       key={name}
       control={control}
       name={name}
       gender={subject.gender}
       isOptional={isOptional}
+      isProminent={index === 0 && !isOptional}
     />
   ));
 

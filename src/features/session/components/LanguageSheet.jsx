@@ -7,6 +7,7 @@ export function useLanguageOptions() {
   return LANGUAGES.map(value => ({
     value,
     label: LANGUAGE_NAMES[value],
+    language: value,
     description: value === language ? undefined : t(`languages.${value}`),
   }));
 }

@@ -15,7 +15,7 @@ import { useBackButton, useLocale } from '../../../hooks';
 import { STEPS } from '../steps';
 import { useWizard } from '../useWizard';
 
-const LONG_STEP_NAMES = ['basics', 'marriage', 'about'];
+const LONG_STEP_NAMES = ['basics', 'faith', 'marriage', 'about'];
 
 function ContinueAction({ form, stepName }) {
   const { t } = useLocale();
