@@ -9,6 +9,7 @@ import { CITIES } from './samples.js';
 const COMMON_ANSWERS = {
   createdFor: 'self',
   city: CITIES.leeds,
+  position: null,
   ethnicity: 'pakistani',
   languages: ['en', 'ur'],
   faithLevel: 'practicing',
@@ -45,12 +46,11 @@ const MEMBERS = {
     createdFor: 'daughter',
     profession: 'Pharmacist',
     city: CITIES.bradford,
-    position: { lat: 53.83, lng: -1.78 },
   }),
   idris: describeMan('Idris', 30, {
     isVerified: false,
     profession: 'Teacher',
-    position: { lat: 53.92, lng: -1.82 },
+    city: CITIES.keighley,
   }),
   bilal: describeMan('Bilal', 29, {
     createdFor: 'sibling',

@@ -11,6 +11,7 @@ const defineCity = (id, name, region, country, lat, lng) => ({
 export const CITIES = {
   leeds: defineCity(2644688, 'Leeds', 'England', 'GB', 53.79648, -1.54785),
   bradford: defineCity(2654993, 'Bradford', 'England', 'GB', 53.79391, -1.75206),
+  keighley: defineCity(2645889, 'Keighley', 'England', 'GB', 53.8679, -1.9066),
   manchester: defineCity(2643123, 'Manchester', 'England', 'GB', 53.48095, -2.23743),
   sheffield: defineCity(2638077, 'Sheffield', 'England', 'GB', 53.38297, -1.4659),
   london: defineCity(2643743, 'London', 'England', 'GB', 51.50853, -0.12574),

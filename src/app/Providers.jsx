@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,7 +14,8 @@ import { createTypography } from '../theme';
 
 function TypographyProvider({ children }) {
   const { language } = useLocale();
-  const typography = useMemo(() => createTypography(language), [language]);
+  const { width } = useWindowDimensions();
+  const typography = useMemo(() => createTypography(language, width), [language, width]);
   return <ThemeProvider theme={typography}>{children}</ThemeProvider>;
 }
 

@@ -5,7 +5,7 @@ import { refreshPositions } from '../features/profile';
 import { getProfilePath } from '../features/session';
 import { watchForeground } from '../hooks/useIsForeground';
 import { ignoreError } from '../services/ignoreError';
-import { invalidatePath } from '../services/queryCache';
+import { invalidatePath, reloadAll } from '../services/queryCache';
 
 /** Connects the socket and keeps the account and the cached lists current. Returns the stop function. */
 export function startLiveUpdates(services) {
@@ -31,7 +31,7 @@ export function startLiveUpdates(services) {
       account.profiles.some(profile => profile.id === id && profile.position !== position),
     );
     if (hasMoved || account.isPremium !== previous.isPremium || account.units !== previous.units)
-      refreshQueries();
+      reloadAll(queryClient);
   }
 
   function handleInterestChange(change) {

@@ -24,7 +24,7 @@ const Segment = styled(Touchable)`
 
 /** Tabs within a screen, for `{value, label, count}` options. */
 export function Segments({ options, value, onChange }) {
-  const { formatNumber } = useLocale();
+  const { formatFacts, formatNumber } = useLocale();
   return (
     <Track role="tablist">
       {options.map(option => {
@@ -44,7 +44,7 @@ export function Segments({ options, value, onChange }) {
               weight={isSelected ? 'bold' : 'semibold'}
               color={isSelected ? 'deepRose' : 'textSecondary'}
             >
-              {option.count ? `${option.label} · ${formatNumber(option.count)}` : option.label}
+              {formatFacts([option.label, option.count && formatNumber(option.count)])}
             </Text>
           </Segment>
         );

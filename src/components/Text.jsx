@@ -5,12 +5,18 @@ import { colors, createTypography, TEXT_VARIANTS } from '../theme';
 import { getLayoutDirection } from './direction';
 
 const MAX_FONT_SCALE = 2;
+// Text this large grows less, as the systems' own titles do, so that a long word still fits.
+const TITLE_SIZE = TEXT_VARIANTS.heading.size;
+const MAX_TITLE_SCALE = 1.3;
 const RIGHT_TO_LEFT_MARK = '\u200f';
+
+const isTitle = variant => TEXT_VARIANTS[variant].size >= TITLE_SIZE;
 
 function useFont(variant, weight, language) {
   const theme = useTheme();
   const { fonts, lineSpacing } = language ? createTypography(language) : theme;
-  const fontSize = Math.round(TEXT_VARIANTS[variant].size * theme.textScale);
+  const scale = isTitle(variant) ? theme.titleScale : theme.textScale;
+  const fontSize = Math.round(TEXT_VARIANTS[variant].size * scale);
   const fontFamily = fonts[weight ?? TEXT_VARIANTS[variant].weight];
   return { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * lineSpacing) };
 }
@@ -31,12 +37,17 @@ export function Text({
   const textStyle = {
     ...useFont(variant, weight, language),
     flexShrink: 1,
+    minWidth: 0,
     color: colors[color],
     textAlign: align,
     writingDirection: getLayoutDirection(),
   };
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={isTitle(variant) ? MAX_TITLE_SCALE : MAX_FONT_SCALE}
+      style={[textStyle, style]}
+      {...props}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@rifqa/rules';
+import { DAY_MS, isRightToLeft } from '@rifqa/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFormatters, isolateText } from './formatters';
@@ -30,7 +30,8 @@ function createLocale(t, language) {
       facts
         .filter(Boolean)
         .map(fact => isolateText(fact, language))
-        .join(' · '),
+        // A middle dot looks like the Arabic-Indic zero.
+        .join(isRightToLeft(language) ? ' | ' : ' · '),
     formatCity: city =>
       t('city.withCountry', {
         city: city.name,

@@ -36,8 +36,11 @@ export const TEXT_VARIANTS = {
   caption: { size: 12, weight: 'regular' },
 };
 
-/** The styled-components theme: the tokens that depend on the language or the reader. */
-export const createTypography = language => ({
+const NARROW_SCREEN_WIDTH = 360;
+
+/** The styled-components theme: the tokens that depend on the language, screen or reader. */
+export const createTypography = (language, screenWidth) => ({
   ...(TYPEFACES_BY_LANGUAGE[language] ?? DEFAULT_TYPEFACE),
   textScale: 1,
+  titleScale: screenWidth < NARROW_SCREEN_WIDTH ? 0.86 : 1,
 });

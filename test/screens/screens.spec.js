@@ -1,14 +1,18 @@
 import { expect, test } from '../support/browser/fixtures.js';
 import { createTourContext } from './tourContext.js';
 import { TOURS } from './tours/index.js';
+import { tourOverview } from './tours/overview.js';
 
 const { SCREEN_LANGUAGES = 'en', SCREEN_SIZE = '390x844', TEXT_SCALE = '1' } = process.env;
 const [width, height] = SCREEN_SIZE.split('x').map(Number);
 
-// The browser has no system text size. Icons do not scale, and the tab bar's labels are capped.
+// The browser has no system text size. As on a phone, icons, titles and tabs are capped.
 const TEXT_SCALE_STYLE = `
   :is(div, h1, input, textarea)[style*='font-size']:not([style*='Ionicons'], [role=tablist]:last-child *) {
     zoom: ${TEXT_SCALE};
+    &:is([style*='font-size: 2'], [style*='font-size: 3'], [style*='font-size: 4'], [style*='font-size: 5']) {
+      zoom: ${Math.min(TEXT_SCALE, 1.3)};
+    }
   }`;
 
 /** Runs in the page. Returns each text that crosses the side of the screen. */
@@ -21,7 +25,7 @@ const findOverflowingTexts = () =>
     .map(element => element.textContent);
 
 for (const language of SCREEN_LANGUAGES.split(',')) {
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
+  for (const [tourName, runTour] of Object.entries({ overview: tourOverview, ...TOURS })) {
     test(`${tourName} screens in ${language}`, async ({ server, openPhone }) => {
       async function inspectScreen(page, name) {
         await page.addStyleTag({ content: TEXT_SCALE_STYLE });

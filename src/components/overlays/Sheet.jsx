@@ -75,7 +75,7 @@ function SheetPanel({ isTall, onClose, children }) {
       </Animated.View>
       <Animated.View
         style={[
-          { flexGrow: isTall ? 1 : 0, flexShrink: 1, marginTop: insets.top + spacing.lg },
+          { flexGrow: isTall ? 1 : 0, flexShrink: 1, marginTop: insets.top + spacing.xs },
           slide,
         ]}
       >

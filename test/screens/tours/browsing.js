@@ -1,10 +1,10 @@
-import { getVisibleText } from '../../support/browser/actions.js';
+import { getCard, getVisibleText } from '../../support/browser/actions.js';
 
 export async function tourDiscover({ t, seedMembers, openAppAs }) {
   await seedMembers();
   const app = await openAppAs('idris');
   const { page } = app;
-  await app.captureScreen('discover', page.getByTestId('candidate-card'));
+  await app.captureScreen('discover', getCard(page, 'Maryam'));
 
   await app.pressPerson('Maryam');
   await app.captureScreen('profile', app.findControl('button', 'interests.send'));

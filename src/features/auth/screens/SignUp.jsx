@@ -22,7 +22,7 @@ export function SignUp() {
   const { control } = form;
 
   return (
-    <ScrollScreen footer={<SubmitButton form={form} label={t('auth.createAccount')} />}>
+    <ScrollScreen footer={<SubmitButton isLongForm form={form} label={t('auth.createAccount')} />}>
       <TitleBlock title={t('auth.signUpTitle')} subtitle={t('auth.signUpSubtitle')} />
       <EmailField
         isPill

@@ -6,7 +6,9 @@ const TAIL_RADIUS = 5;
 export const Bubble = styled.View`
   max-width: 84%;
   padding: 11px 14px;
-  border-radius: ${radii.card}px;
-  ${({ $isOwn }) => `border-bottom-${$isOwn ? 'end' : 'start'}-radius: ${TAIL_RADIUS}px;`}
+  border-top-start-radius: ${radii.card}px;
+  border-top-end-radius: ${radii.card}px;
+  border-bottom-start-radius: ${({ $isOwn }) => ($isOwn ? radii.card : TAIL_RADIUS)}px;
+  border-bottom-end-radius: ${({ $isOwn }) => ($isOwn ? TAIL_RADIUS : radii.card)}px;
   background-color: ${({ $isOwn }) => ($isOwn ? colors.deepRose : colors.fill)};
 `;

@@ -1,6 +1,15 @@
 import { isBlank, SECOND_MS } from '@rifqa/rules';
 import styled from 'styled-components/native';
-import { Avatar, CountBadge, Flex, Icon, Row, Text, Touchable } from '../../../components';
+import {
+  Avatar,
+  CountBadge,
+  Flex,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  UserText,
+} from '../../../components';
 import { useLocale } from '../../../hooks';
 import { MemberName } from '../../members';
 import { useDraft, useOutboxEntries } from '../useChats';
@@ -42,15 +51,17 @@ function usePreview(chat, wardName) {
     return { icon: 'lock-closed', text: describeEnding(t, chat, wardName) };
   }
   if ((draft.voiceNote || !isBlank(draft.text)) && !wardName) {
-    const text = draft.voiceNote ? describeContent({ ...draft.voiceNote, type: 'voice' }) : draft.text;
-    return { icon: 'create-outline', color: 'deepRose', text: formatFacts([text]) };
+    const text = draft.voiceNote
+      ? describeContent({ ...draft.voiceNote, type: 'voice' })
+      : draft.text;
+    return { icon: 'create-outline', color: 'deepRose', text };
   }
 
   const { type, senderProfileId } = chat.lastMessage;
   const text = describeContent(chat.lastMessage);
   return type === 'text' && senderProfileId === chat.profileId
-    ? { text: t('chats.preview', { name: wardName ?? t('common.you'), text }) }
-    : { icon: ICONS_BY_MESSAGE_TYPE[type], text: formatFacts([text]) };
+    ? { sender: t('chats.sender', { name: wardName ?? t('common.you') }), text }
+    : { icon: ICONS_BY_MESSAGE_TYPE[type], text };
 }
 
 /** A row of the chats list. The wali view passes `wardName`. */
@@ -58,7 +69,14 @@ export function ChatRow({ chat, wardName, onPress }) {
   const { t, formatTimeOrDay } = useLocale();
   const preview = usePreview(chat, wardName);
   const isUnread = chat.unreadCount > 0;
-  const previewColor = preview.color ?? (isUnread ? 'text' : 'textSecondary');
+  const color = preview.color ?? (isUnread ? 'text' : 'textSecondary');
+  const lineProps = {
+    color,
+    variant: 'small',
+    weight: isUnread ? 'semibold' : 'regular',
+    numberOfLines: 1,
+    align: 'left',
+  };
 
   return (
     <Frame onPress={onPress}>
@@ -74,16 +92,10 @@ export function ChatRow({ chat, wardName, onPress }) {
           </Time>
         </Row>
         <Row $gap={5}>
-          {preview.icon && <Icon name={preview.icon} size={15} color={previewColor} />}
+          {preview.icon && <Icon name={preview.icon} size={15} color={color} />}
+          {preview.sender && <Text {...lineProps}>{preview.sender}</Text>}
           <Flex>
-            <Text
-              variant="small"
-              numberOfLines={1}
-              weight={isUnread ? 'semibold' : 'regular'}
-              color={previewColor}
-            >
-              {preview.text}
-            </Text>
+            <UserText {...lineProps}>{preview.text}</UserText>
           </Flex>
           <CountBadge count={chat.unreadCount} />
         </Row>

@@ -5,13 +5,13 @@ import { useLocale, useServices } from '../../../hooks';
 const Caption = props => <Text variant="caption" color="textMuted" {...props} />;
 
 function FailureStatus({ entry }) {
-  const { t, formatError } = useLocale();
+  const { t, formatError, formatFacts } = useLocale();
   const { outbox } = useServices().chats;
   const canRetry = entry.file && !['chat_ended', 'file_missing'].includes(entry.errorCode);
   return (
     <Row>
       <Caption role="alert" color="danger" align="right">
-        {`${t('chat.notSent')} · ${formatError({ code: entry.errorCode })}`}
+        {formatFacts([t('chat.notSent'), formatError({ code: entry.errorCode })])}
       </Caption>
       {canRetry && (
         <Button

@@ -86,7 +86,10 @@ export function Chats({ navigation }) {
         keyExtractor={chat => chat.id}
         renderItem={renderChat}
         ListEmptyComponent={renderEmpty()}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingVertical: spacing.sm }}
+        contentContainerStyle={{
+          paddingHorizontal: 20,
+          paddingVertical: chats?.length === 0 ? spacing.xxl : spacing.sm,
+        }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />

@@ -39,7 +39,7 @@ function EntryTile({ entry: { member, teaserUri, occurredAt, isNew }, icon, onPr
         <Tags>
           <Tag
             tone="scrim"
-            icon={icon}
+            icon={isNew ? null : icon}
             label={member ? formatTimeOrDay(occurredAt) : formatDay(occurredAt)}
           />
           {isNew && <Tag label={t('explore.new')} />}

@@ -7,6 +7,8 @@ import { LikeButton } from './LikeButton';
 import { CreatorLine, MemberName } from './MemberLines';
 
 const HEIGHT_PER_WINDOW_WIDTH = 1.16;
+// Long or enlarged text lengthens the card instead of covering the face.
+const FACE_HEIGHT_PER_WINDOW_WIDTH = 0.66;
 const LIKE_POSITION = { position: 'absolute', end: spacing.md, bottom: 84 };
 const FADE_STYLE = { padding: 18, paddingTop: 56 };
 
@@ -15,6 +17,8 @@ const Face = styled(Photo)`
 `;
 
 const Tags = styled(Wrap)`
+  align-items: flex-start;
+  align-content: flex-start;
   justify-content: space-between;
   margin-bottom: auto;
   padding: ${spacing.md}px;
@@ -32,7 +36,7 @@ export function CandidateCard({ member, onPress }) {
   const { width } = useWindowDimensions();
   const face = (
     <Face photo={member.photo} style={{ minHeight: width * HEIGHT_PER_WINDOW_WIDTH }}>
-      <Tags>
+      <Tags style={{ minHeight: width * FACE_HEIGHT_PER_WINDOW_WIDTH }}>
         {member.distance && (
           <Tag
             isLarge

@@ -23,7 +23,7 @@ export function MemberName({ member, variant = 'label', isOnPhoto }) {
 
 /** "Profile created by: Parent", and who runs the profile after a handover. */
 export function CreatorLine({ member, variant = 'caption', color = 'textSecondary', hasIcon }) {
-  const { t } = useLocale();
+  const { t, formatFacts } = useLocale();
   const createdBy = t(`member.createdBy.${member.createdBy}`, { context: member.gender });
   const runBy =
     member.isHandedOver && t('member.nowRunBy', { name: member.firstName, context: member.gender });
@@ -31,7 +31,7 @@ export function CreatorLine({ member, variant = 'caption', color = 'textSecondar
     <Row $gap={6}>
       {hasIcon && <Icon name="people-outline" size={16} color={color} />}
       <Text variant={variant} color={color}>
-        {runBy ? `${createdBy} · ${runBy}` : createdBy}
+        {formatFacts([createdBy, runBy])}
       </Text>
     </Row>
   );

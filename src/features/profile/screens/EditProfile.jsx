@@ -79,10 +79,7 @@ export function EditProfile({ navigation }) {
   const footer = (
     <>
       <VerificationWarning control={control} profile={profile} />
-      {Object.keys(formState.errors).length > 0 && (
-        <Notice icon="alert-circle-outline" message={t('common.checkAnswers')} />
-      )}
-      <SubmitButton form={form} variant="gradient" label={t('common.save')} />
+      <SubmitButton isLongForm form={form} variant="gradient" label={t('common.save')} />
     </>
   );
 

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import {
   Flex,
   IconButton,
-  Notice,
   ProgressBar,
   ScreenHeader,
   ScrollScreen,
@@ -21,15 +20,8 @@ function ContinueAction({ form, stepName }) {
   const { t } = useLocale();
   if (stepName === 'preview')
     return <SubmitButton form={form} variant="gradient" label={t('wizard.publish')} />;
-  // On a long step, the field with the error can be out of view.
-  const hasHiddenErrors =
-    LONG_STEP_NAMES.includes(stepName) && Object.keys(form.formState.errors).length > 0;
-  return (
-    <>
-      {hasHiddenErrors && <Notice icon="alert-circle-outline" message={t('common.checkAnswers')} />}
-      <SubmitButton form={form} label={t('common.continue')} />
-    </>
-  );
+  const isLongForm = LONG_STEP_NAMES.includes(stepName);
+  return <SubmitButton form={form} isLongForm={isLongForm} label={t('common.continue')} />;
 }
 
 export function Wizard({ navigation }) {
