@@ -49,6 +49,7 @@ module.exports = {
     'import/ignore': ['node_modules'],
   },
   rules: {
+    curly: ['error', 'multi-line'],
     eqeqeq: 'error',
     'no-shadow': 'error',
     'no-nested-ternary': 'error',

@@ -9,8 +9,9 @@ export function findChromium() {
     BROWSER_NAMES.map(name => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

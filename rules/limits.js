@@ -19,7 +19,7 @@ export const LIMITS = {
 
   photosPerProfile: 6,
   photoEdgePixels: 1600,
-  imagePixels: 25_000_000,
+  imagePixels: 13_000_000,
   uploadBytes: 2 * 1024 * 1024,
 
   filterAgeMax: 80,

@@ -16,8 +16,9 @@ const getLocalePath = language => path.join(LOCALES_DIRECTORY, language, 'app.js
 function readPrompt(language, permission) {
   const { systemPermissions } = JSON.parse(readFileSync(getLocalePath(language), 'utf8'));
   const prompt = systemPermissions?.[permission];
-  if (!prompt)
+  if (!prompt) {
     throw new Error(`locales/${language}/app.json lacks systemPermissions.${permission}`);
+  }
   return prompt;
 }
 

@@ -85,8 +85,9 @@ async function seedWali(services, wards) {
 /** Creates the test logins and the people in their chats, and returns them by name. */
 export async function seedCast(services) {
   const cast = {};
-  for (const [name, answers] of Object.entries(MEMBERS))
+  for (const [name, answers] of Object.entries(MEMBERS)) {
     cast[name] = await seedMember(services, name, answers);
+  }
 
   const parent = await seedAccount(services, TEST_LOGINS.parent.email);
   for (const [name, answers] of Object.entries(CHILDREN)) {

@@ -30,8 +30,9 @@ export function startLiveUpdates(services) {
     const hasMoved = previous.profiles.some(({ id, position }) =>
       account.profiles.some(profile => profile.id === id && profile.position !== position),
     );
-    if (hasMoved || account.isPremium !== previous.isPremium || account.units !== previous.units)
+    if (hasMoved || account.isPremium !== previous.isPremium || account.units !== previous.units) {
       reloadAll(queryClient);
+    }
   }
 
   function handleInterestChange(change) {

@@ -6,7 +6,7 @@ import { useLocale } from '../i18n/useLocale';
 import { colors, radii, spacing, SPRING } from '../theme';
 import { getDirectionSign } from './direction';
 import { Icon, IconTile } from './Icon';
-import { Card, Column, Divider, Flex } from './layout';
+import { Card, Column, Divider, Flex, Wrap } from './layout';
 import { Heading, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,8 +21,10 @@ const Frame = styled(Touchable)`
   padding: 10px 0;
 `;
 
-const Value = styled(Text)`
-  max-width: 40%;
+// The value moves below the label when the two do not fit on one line.
+const LabelLine = styled(Wrap)`
+  justify-content: space-between;
+  row-gap: 0;
 `;
 
 /** `accessory` replaces the chevron. Without `onPress` the row is not a control. */
@@ -40,20 +42,22 @@ export function ListRow({
     <Frame as={props.onPress ? undefined : View} {...props}>
       {typeof icon === 'string' ? <IconTile name={icon} /> : icon}
       <Flex>
-        <Text weight="semibold" language={labelLanguage} color={isDanger ? 'danger' : 'text'}>
-          {label}
-        </Text>
+        <LabelLine>
+          <Text weight="semibold" language={labelLanguage} color={isDanger ? 'danger' : 'text'}>
+            {label}
+          </Text>
+          {Boolean(value) && (
+            <Text variant="small" color="textMuted">
+              {value}
+            </Text>
+          )}
+        </LabelLine>
         {description && (
           <Text variant="small" color="textMuted">
             {description}
           </Text>
         )}
       </Flex>
-      {Boolean(value) && (
-        <Value variant="small" color="textMuted" align="right">
-          {value}
-        </Value>
-      )}
       {accessory ?? (props.onPress && <Icon name="chevron-forward" size={18} color="inactive" />)}
     </Frame>
   );

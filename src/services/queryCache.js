@@ -48,13 +48,15 @@ export const invalidateAll = queryClient =>
 export function updateQueries(queryClient, path, updateData) {
   function applyUpdate({ queryKey, state: { data, dataUpdatedAt } }) {
     const nextData = data && updateData(data);
-    if (nextData !== data)
+    if (nextData !== data) {
       queryClient.setQueryData(queryKey, nextData, { updatedAt: dataUpdatedAt });
+    }
   }
 
   for (const query of queryClient.getQueryCache().findAll({ queryKey: toQueryKey(path) })) {
-    if (query.state.fetchStatus === 'fetching')
+    if (query.state.fetchStatus === 'fetching') {
       query.promise.then(() => applyUpdate(query), ignoreError);
+    }
     applyUpdate(query);
   }
 }

@@ -1,4 +1,5 @@
 import { Refusal, SECOND_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
+import { assertBodyWithinLimits } from '../http/bodyLimits.js';
 import { toRefusal } from '../http/errors.js';
 import { parseFrame, sendFrame } from './frames.js';
 
@@ -73,6 +74,7 @@ export function serveConnection(socket, { services, socketHub, handlers }) {
     try {
       if (isOverLimit) throw new Refusal('rate_limited');
       if (!handlers.has(frame.event)) throw new Refusal('invalid', { field: 'event' });
+      assertBodyWithinLimits(frame.data);
       const data = await handlers.get(frame.event)(account, frame.data);
       sendFrame([socket], { event: 'ack', id: frame.id, data });
     } catch (error) {

@@ -12,7 +12,10 @@ import { useIsOnScreen } from './useIsOnScreen';
 export function useVoiceRecorder({ onRecorded, onSend, onDenied }) {
   const { t } = useLocale();
   const platform = usePlatform();
-  const isPlayerIdle = useStore(useServices().voicePlayer.store, ({ status }) => status === 'paused');
+  const isPlayerIdle = useStore(
+    useServices().voicePlayer.store,
+    ({ status }) => status === 'paused',
+  );
   const canRecord = useIsOnScreen() && isPlayerIdle;
   const [recorder] = useState(() =>
     createVoiceRecorder({

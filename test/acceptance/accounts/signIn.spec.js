@@ -100,7 +100,8 @@ test('a shared phone shows and sends nothing of the previous account', async ({
 
   await expectHeading(page, 'No chats yet');
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
-  for (const value of ['A queued text', man.email, man.accountId])
+  for (const value of ['A queued text', man.email, man.accountId]) {
     expect(storedText).not.toContain(value);
+  }
   expect(await listItems(woman, `chats/${chatId}/messages`)).toHaveLength(1);
 });

@@ -82,8 +82,9 @@ export async function tourWizard({ server, t, openApp }) {
     ['marriage', 'fields.relocate'],
   ]) {
     await app.findControl('radiogroup', fieldKey).waitFor();
-    for (const group of await page.getByRole('radiogroup').all())
+    for (const group of await page.getByRole('radiogroup').all()) {
       await group.getByRole('radio').first().click();
+    }
     await finishStep(name);
   }
   await app.fillField('fields.profession', 'Architect');

@@ -49,8 +49,9 @@ describe("a member's read mark", () => {
     const { woman, chatId, manSocket, womanSocket } = await connectCouple(server);
     const [first, second] = await sendTexts(manSocket, chatId, ['First', 'Second']);
 
-    for (const { sentAt } of [second, second, first])
+    for (const { sentAt } of [second, second, first]) {
       await markRead(womanSocket, woman, chatId, sentAt);
+    }
 
     await flushEvents(server, manSocket);
     expect(listEvents(manSocket, 'chat.read')).toHaveLength(1);

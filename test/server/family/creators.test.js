@@ -26,8 +26,9 @@ const profileRoutes = [];
 
 async function collectProfileRoutes(app) {
   app.addHook('onRoute', ({ method, url }) => {
-    if (url.startsWith('/profiles/:profileId') && method !== 'HEAD')
+    if (url.startsWith('/profiles/:profileId') && method !== 'HEAD') {
       profileRoutes.push({ method, url });
+    }
   });
 }
 // Fastify's marker for a plugin whose hooks also apply to the plugins after it.

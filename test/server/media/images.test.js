@@ -99,7 +99,7 @@ describe('refusals', () => {
     });
   });
 
-  test('more than 25 million pixels in a small file', async () => {
+  test('more than 13 million pixels in a small file', async () => {
     await expectRefusal(
       storeImage(await createImage({ width: 5001, height: 5000 })),
       'image_too_large',

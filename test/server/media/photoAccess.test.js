@@ -49,8 +49,9 @@ describe('a blurred member', () => {
     ['GET /media/:key', () => man.get(`/media/${woman.photoKeys[0]}`)],
   ])('shows no detail in %s', async (_, fetchBody) => {
     const urls = JSON.stringify(await fetchBody()).match(/http[^"]+/g);
-    for (const url of new Set(urls))
+    for (const url of new Set(urls)) {
       expect(await getContrast(url)).toBeLessThan(MAX_BLURRED_CONTRAST);
+    }
   });
 
   test.each(['full', 'card', 'thumbnail'])(

@@ -12,8 +12,9 @@ export function createConsoleClient(server) {
   async function sendRequest(method, path, payload, headers) {
     const cookie = [...cookies.values()].join('; ');
     const response = await http.send(method, path, payload, { cookie, ...headers });
-    for (const line of response.headers.getSetCookie())
+    for (const line of response.headers.getSetCookie()) {
       cookies.set(line.split('=')[0], line.split(';')[0]);
+    }
     csrfToken = String(response.body).match(/name="_csrf" value="(.+?)"/)?.[1] ?? csrfToken;
     const location = response.headers.get('location');
     return { ...response, location, notice: location?.split('notice=')[1] };

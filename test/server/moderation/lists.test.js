@@ -20,8 +20,9 @@ test('reports are paged gravest first, then oldest', async () => {
   const { man: target, woman: reporter } = await createCouple(server);
   const mildestPath = await submitReport(server, { reporter, target, reason: 'unlisted' });
   const consentPaths = [];
-  while (consentPaths.length < LIMITS.pageSize - 1)
+  while (consentPaths.length < LIMITS.pageSize - 1) {
     consentPaths.push(await submitPublicReport(server));
+  }
   const gravestPath = await submitReport(server, { reporter, target, reason: 'under_age' });
 
   expect(await listReportPaths('page=1')).toEqual([gravestPath, ...consentPaths]);

@@ -23,8 +23,9 @@ test('a debug log of a whole journey holds no text, token, address or coordinate
   await (await connectSocket(server, man)).sendText(chatId, 'A private text.');
   const { link } = await inviteWali(server, woman);
   const { photo } = await viewMember(man, woman);
-  for (const url of [link, `${link}/unknown`, `${link}%zz`, photo.cardUrl])
+  for (const url of [link, `${link}/unknown`, `${link}%zz`, photo.cardUrl]) {
     await openUrl(server, url);
+  }
 
   expect(logLines.join('')).toContain('"route":"/wali-invitation/:token"');
   expectLogToOmit([PASSWORD, man.token, link.split('/').at(-1), photo.cardUrl.split('/').at(-2)]);

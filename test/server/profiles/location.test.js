@@ -25,8 +25,9 @@ const YORK = { ...LEEDS, id: 2633352, name: 'York', lat: 53.95763, lng: -1.08271
 
 async function createManAtPositionLimit() {
   const man = await createMan(server);
-  for (const distanceKm of [1, 2, 3, 4, 5])
+  for (const distanceKm of [1, 2, 3, 4, 5]) {
     await setPosition(man, getPositionNorthOfLeeds(distanceKm));
+  }
   return man;
 }
 

@@ -55,8 +55,9 @@ describe('a pose', () => {
 
   test('is refused for a day after three attempts', async () => {
     const man = await createMan(server);
-    for (let index = 0; index < 3; index += 1)
+    for (let index = 0; index < 3; index += 1) {
       await (await startAttempt(man)).decideAttempt('wrong_pose');
+    }
     await expectRefusal(requestPose(man), 'verification_limit', { retryAt: expect.any(String) });
     server.clock.advance(DAY_MS);
     await submitSelfie(man);
@@ -83,8 +84,9 @@ describe('a selfie', () => {
   test('is served to no member', async () => {
     const [man, woman] = await createPair(server);
     const selfieKey = await submitSelfie(man);
-    for (const member of [man, woman])
+    for (const member of [man, woman]) {
       await expectRefusal(member.get(`/media/${selfieKey}`), 'media_unavailable');
+    }
   });
 
   test('is erased at the decision', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { PUBLIC } from '../../http/authorize.js';
+import { publishAccountUpdate } from '../../realtime/accountEvents.js';
 import { updatePreferences } from './accounts.js';
 import { requestAccountLink } from './emailTokens.js';
 import { getAccountOverview } from './overview.js';
@@ -71,6 +72,7 @@ export async function registerAccountRoutes(app, { services }) {
     { ...ANY_SESSION, schema: { body: preferencesSchema } },
     async ({ account, body }) => {
       await updatePreferences(services, account.id, body);
+      await publishAccountUpdate(services, account.id);
     },
   );
 }

@@ -44,8 +44,9 @@ async function assertCanSend(services, { viewer, member }) {
   );
   if (waitEndsAt) throw new Refusal('interest_wait', { retryAt: waitEndsAt });
   const { nextAt } = await getAllowance(services, viewer);
-  if (nextAt)
+  if (nextAt) {
     throw new Refusal('interest_limit', { retryAt: nextAt, canUpgrade: !viewer.isPremium });
+  }
 }
 
 /** Returns `{id, chatId}`. Writing to someone whose interest is pending accepts it, for free. */

@@ -16,8 +16,9 @@ export async function processVoiceNote(bytes) {
     throw new Refusal('audio_unreadable');
   });
   const contentType = getContentType(format);
-  if (!contentType || format.hasVideo || !(format.duration > 0))
+  if (!contentType || format.hasVideo || !(format.duration > 0)) {
     throw new Refusal('audio_unreadable');
+  }
   if (format.duration > LIMITS.voiceSeconds + DURATION_TOLERANCE_SECONDS) {
     throw new Refusal('voice_too_long');
   }

@@ -82,8 +82,9 @@ export const decideReport = withTransaction(async (services, moderator, decision
   if (conflict) return conflict;
 
   const entries = await ACTIONS[action].applyDecision(services, report, decision);
-  for (const entry of entries)
+  for (const entry of entries) {
     await appendLogEntry(services, moderator, { ...entry, action, reportId });
+  }
   await services.db.execute(sql`
     update reports
     set state = ${action === 'dismiss' ? 'dismissed' : 'actioned'}, closed_at = ${services.clock.now()}

@@ -40,8 +40,9 @@ export function createGoogleClient({ serviceAccount, tokenUrl, apiUrl, clock }) 
   }
 
   async function sendRequest(path, options) {
-    if (!accessToken || accessToken.renewAt <= clock.now())
+    if (!accessToken || accessToken.renewAt <= clock.now()) {
       accessToken = await requestAccessToken();
+    }
     const response = await fetchText(apiUrl + path, {
       ...options,
       headers: { authorization: `Bearer ${accessToken.value}`, 'content-type': 'application/json' },

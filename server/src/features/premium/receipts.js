@@ -27,8 +27,9 @@ export async function processReceipt(services, { store, payload }, senderAccount
 
   const subscription = await recordPurchase(services, purchase, senderAccountId);
   // The hourly refresh retries an acknowledgement that fails here.
-  if (purchase.needsAcknowledgement)
+  if (purchase.needsAcknowledgement) {
     await verifier.acknowledgePurchase(purchase).catch(logStoreError);
+  }
   return subscription;
 }
 

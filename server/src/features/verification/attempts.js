@@ -11,8 +11,9 @@ import { updateProfile } from '../profiles/records.js';
 
 async function lockUnverifiedProfile(services, ownProfile) {
   const profile = await lockOwnProfile(services, ownProfile);
-  if (['pending', 'verified'].includes(profile.verification))
+  if (['pending', 'verified'].includes(profile.verification)) {
     throw new Refusal('verification_exists');
+  }
   return profile;
 }
 

@@ -14,8 +14,9 @@ import { countWalis, lockWardAccounts, publishLinkChange } from './links.js';
 async function assertCanInvite(services, ward, email) {
   if (ward.gender !== 'female') throw new Refusal('women_only');
   const owner = await findAccount(services, ward.ownerAccountId);
-  if (isSelfRun(ward) && email === owner.email)
+  if (isSelfRun(ward) && email === owner.email) {
     throw new Refusal('own_address', { field: 'email' });
+  }
 
   const links = await services.db.queryRows(sql`
     select wali_email, state from wali_links

@@ -1,7 +1,16 @@
 import { countCharacters, isBlank, LIMITS } from '@rifqa/rules';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Column, Fill, Flex, IconButton, Row, Text, TextInput, Touchable } from '../../../components';
+import {
+  Column,
+  Fill,
+  Flex,
+  IconButton,
+  Row,
+  Text,
+  TextInput,
+  Touchable,
+} from '../../../components';
 import { useAction, useLocale, useServices, useSheet } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
 import { PermissionSheet } from '../../media';

@@ -57,7 +57,12 @@ function Message({ message, partner, wardName, isRead, onViewPhoto }) {
         <Tag isLarge tone="neutral" icon="trash-outline" label={t('chat.mediaErased')} />
       ) : (
         // The key stops a recycled row from showing the photo that it last opened.
-        <Bubble key={getMessageKey(message)} message={message} isOwn={isOwn} onViewPhoto={onViewPhoto} />
+        <Bubble
+          key={getMessageKey(message)}
+          message={message}
+          isOwn={isOwn}
+          onViewPhoto={onViewPhoto}
+        />
       )}
       <DeliveryStatus message={message} showsMarks={isOwn && !wardName} isRead={isRead} />
     </Side>
@@ -70,7 +75,9 @@ function MessageWithSeparators({ startsDay, startsUnread, ...props }) {
   const label = formatFacts([startsDay && formatDay(sentAt), startsUnread && t('chat.unread')]);
   return (
     <View>
-      {Boolean(label) && <Separator label={label} color={startsUnread ? 'deepRose' : 'textMuted'} />}
+      {Boolean(label) && (
+        <Separator label={label} color={startsUnread ? 'deepRose' : 'textMuted'} />
+      )}
       {type === 'notice' ? (
         <NoticeFrame>
           <Tag tone="neutral" label={t(`chat.notices.${notice}`)} />

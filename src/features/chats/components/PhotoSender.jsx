@@ -24,8 +24,9 @@ export function PhotoSender({ onSend, onClose }) {
     },
   });
 
-  if (!photo)
+  if (!photo) {
     return <PhotoPicker onPick={([pickedPhoto]) => setPhoto(pickedPhoto)} onClose={onClose} />;
+  }
   return (
     <PhotoReview title={t('chat.sendPhoto')} uri={photo.uri} onClose={onClose}>
       {profile.photosBlurred && !hasSentPhoto && (

@@ -16,7 +16,11 @@ function SpeedButton() {
   const { voicePlayer } = useServices();
   const rateText = `${formatNumber(useStore(voicePlayer.store, state => state.rate))}×`;
   return (
-    <ControlArea as={Touchable} aria-label={`${t('voice.speed')}: ${rateText}`} onPress={voicePlayer.cycleRate}>
+    <ControlArea
+      as={Touchable}
+      aria-label={`${t('voice.speed')}: ${rateText}`}
+      onPress={voicePlayer.cycleRate}
+    >
       <Tag tone="white" label={rateText} />
     </ControlArea>
   );
@@ -24,6 +28,8 @@ function SpeedButton() {
 
 export const VoiceBubble = ({ message, isOwn }) => (
   <Frame $isOwn={isOwn}>
-    <VoiceControls message={message} isOnColor={isOwn}><SpeedButton /></VoiceControls>
+    <VoiceControls message={message} isOnColor={isOwn}>
+      <SpeedButton />
+    </VoiceControls>
   </Frame>
 );

@@ -11,7 +11,8 @@ export const isUnread = (message, readerId, readAt) =>
   isFromOther(message, readerId) && !(readAt >= message.sentAt);
 
 /** True when `thread` holds every message that was sent after `readAt`. */
-export const reachesReadMark = ([oldest], readAt) => oldest.sequence === 1 || readAt >= oldest.sentAt;
+export const reachesReadMark = ([oldest], readAt) =>
+  oldest.sequence === 1 || readAt >= oldest.sentAt;
 
 const setThread = (state, chatId, messages) => ({
   ...state,
@@ -28,7 +29,8 @@ export function putChat(state, chat, maxGap) {
   const thread = state.threads[chat.id];
   // The server erases the media previews of a member who leaves, so the copies here go too.
   const hasJustLeft = chat.partner.hasLeft && !state.chats[chat.id]?.partner.hasLeft;
-  const canCatchUp = thread && !hasJustLeft && chat.lastMessage.sequence - thread.at(-1).sequence <= maxGap;
+  const canCatchUp =
+    thread && !hasJustLeft && chat.lastMessage.sequence - thread.at(-1).sequence <= maxGap;
   return setThread(
     patchChat(state, chat.id, chat),
     chat.id,
@@ -69,8 +71,9 @@ export function applyReadMark(state, { chatId, readerId: markerId, readAt }, rea
 
   const thread = state.threads[chatId];
   const isCurrent = thread.at(-1).sequence >= chat.lastMessage.sequence;
-  const unreadCount = isCurrent && reachesReadMark(thread, readAt)
-    ? thread.filter(message => isUnread(message, readerId, readAt)).length
-    : chat.unreadCount;
+  const unreadCount =
+    isCurrent && reachesReadMark(thread, readAt)
+      ? thread.filter(message => isUnread(message, readerId, readAt)).length
+      : chat.unreadCount;
   return patchChat(state, chatId, { readAt, unreadCount });
 }

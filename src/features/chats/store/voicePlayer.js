@@ -27,7 +27,8 @@ export function createVoicePlayer({ player, getMediaUri }) {
       await player.startPlayback(uri, {
         positionMs: store.getState().positionMs,
         rate: store.getState().rate,
-        onProgress: currentMs => hasStatus(note, 'playing') && store.setState({ positionMs: currentMs }),
+        onProgress: currentMs =>
+          hasStatus(note, 'playing') && store.setState({ positionMs: currentMs }),
         onEnd: () => isCurrent(note) && store.setState(IDLE),
       });
     } catch (error) {

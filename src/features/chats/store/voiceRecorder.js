@@ -22,7 +22,14 @@ function buildWaveform(levels) {
  * note that is not discarded goes to `onRecorded`, and `onSend` follows if it is to be sent. The
  * microphone's calls run in order, so a release that overtakes the start cannot leave it on.
  */
-export function createVoiceRecorder({ recorder, permissions, onRecorded, onSend, onDenied, onError }) {
+export function createVoiceRecorder({
+  recorder,
+  permissions,
+  onRecorded,
+  onSend,
+  onDenied,
+  onError,
+}) {
   const store = createStore(() => IDLE);
   const queue = new PQueue({ concurrency: 1 });
 
@@ -89,7 +96,9 @@ export function createVoiceRecorder({ recorder, permissions, onRecorded, onSend,
     lockRecording: () => enqueueIfHeld(setLocked),
     /** A tap is too short to hold speech, so it records hands-free instead. */
     releaseHold: () =>
-      enqueueIfHeld(() => (store.getState().elapsedMs < MIN_DURATION_MS ? setLocked() : sendNote())),
+      enqueueIfHeld(() =>
+        store.getState().elapsedMs < MIN_DURATION_MS ? setLocked() : sendNote(),
+      ),
     interruptHold: () => enqueueIfHeld(keepNote),
     keepRecording: () => enqueueIfRecording(keepNote),
     sendRecording: () => enqueueIfRecording(sendNote),

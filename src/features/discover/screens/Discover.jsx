@@ -17,7 +17,7 @@ function EndOfResults({ filters, onWiden }) {
   const { t, formatDistance } = useLocale();
   const { units } = useAccount();
   const widen = useAction(onWiden);
-  if (!filters?.maxKm)
+  if (!filters?.maxKm) {
     return (
       <EmptyState
         icon="moon-outline"
@@ -25,6 +25,7 @@ function EndOfResults({ filters, onWiden }) {
         message={t('discover.endMessage')}
       />
     );
+  }
 
   const maxKm = getWiderDistanceKm(filters.maxKm, units);
   const label = maxKm

@@ -61,15 +61,17 @@ export function InterestAction({ member }) {
       />
     );
   }
-  if (waitEndsAt)
+  if (waitEndsAt) {
     return (
       <Notice
         icon="time-outline"
         message={t('errors.interest_wait', { time: formatDateTime(waitEndsAt) })}
       />
     );
-  if (profile.isPaused)
+  }
+  if (profile.isPaused) {
     return <Notice icon="pause-circle-outline" message={t('errors.profile_paused')} />;
+  }
 
   function closeComposer(message) {
     setUnsentMessage(message);

@@ -32,11 +32,12 @@ export function InterestComposer({ member, initialMessage, onClose }) {
     async onSubmit({ message }) {
       try {
         const { chatId } = await sendInterest(message);
-        if (!chatId)
+        if (!chatId) {
           showBanner({
             icon: 'mail-outline',
             title: t('interests.sentTo', { name: member.firstName }),
           });
+        }
         onClose('');
       } catch (error) {
         if (!error.details?.canUpgrade) throw error;
@@ -53,8 +54,9 @@ export function InterestComposer({ member, initialMessage, onClose }) {
       city: member.city.name,
     });
     const start = form.getValues('message').trim() || t('interests.greeting');
-    if (!start.includes(sentence))
+    if (!start.includes(sentence)) {
       form.setValue('message', `${start} ${sentence}`, { shouldValidate: true });
+    }
   }
 
   return (

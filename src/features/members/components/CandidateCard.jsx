@@ -10,7 +10,7 @@ const HEIGHT_PER_WINDOW_WIDTH = 1.16;
 // Long or enlarged text lengthens the card instead of covering the face.
 const FACE_HEIGHT_PER_WINDOW_WIDTH = 0.66;
 const LIKE_POSITION = { position: 'absolute', end: spacing.md, bottom: 84 };
-const FADE_STYLE = { padding: 18, paddingTop: 56 };
+const FADE_STYLE = { gap: 6, padding: 18, paddingTop: 56 };
 
 const Face = styled(Photo)`
   border-radius: ${radii.card}px;
@@ -72,8 +72,8 @@ export function CandidateCard({ member, onPress }) {
               label={formatChoice('marriageTimeline', member.marriageTimeline, member.gender)}
             />
           </Wrap>
-          <CreatorLine hasIcon variant="small" color="onColor" member={member} />
         </Details>
+        <CreatorLine hasIcon variant="small" color="onColor" member={member} />
       </Gradient>
     </Face>
   );

@@ -75,8 +75,9 @@ function MissingProfile({ query: { error, refetch }, goneAction }) {
 /** The part of a profile that its card does not hold. */
 function Details({ query: { data: member, error, refetch }, viewer }) {
   const { t } = useLocale();
-  if (!member)
+  if (!member) {
     return error ? <ErrorBar error={error} onRetry={refetch} /> : <Skeleton height={104} />;
+  }
 
   const comparison = viewer && compareProfiles(viewer, member);
   return (

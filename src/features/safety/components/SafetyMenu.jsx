@@ -33,7 +33,7 @@ export function SafetyMenu({ member, chatId, onBlock, onClose, children }) {
       />
     );
   }
-  if (sheet.name === 'block')
+  if (sheet.name === 'block') {
     return (
       <BlockSheet
         member={member}
@@ -42,6 +42,7 @@ export function SafetyMenu({ member, chatId, onBlock, onClose, children }) {
         onClose={onClose}
       />
     );
+  }
   return (
     <Sheet title={member.firstName ?? t('member.left')} onClose={onClose}>
       <View>

@@ -25,8 +25,9 @@ export function LocationActions({ form, subject: { context }, onNext }) {
 
   const locate = useAction(async () => {
     const position = await readDevicePosition(platform).catch(() => null);
-    if (!position)
+    if (!position) {
       showBanner({ icon: 'location-outline', title: t('wizard.location.fallback', { city }) });
+    }
     continueWith(position);
   });
 

@@ -18,8 +18,9 @@ const LONG_STEP_NAMES = ['basics', 'faith', 'marriage', 'about'];
 
 function ContinueAction({ form, stepName }) {
   const { t } = useLocale();
-  if (stepName === 'preview')
+  if (stepName === 'preview') {
     return <SubmitButton form={form} variant="gradient" label={t('wizard.publish')} />;
+  }
   const isLongForm = LONG_STEP_NAMES.includes(stepName);
   return <SubmitButton form={form} isLongForm={isLongForm} label={t('common.continue')} />;
 }
