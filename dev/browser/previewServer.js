@@ -30,6 +30,17 @@ export async function buildPreview() {
   await build({ configFile });
 }
 
+// Gzipping 10 MB for each page load costs more than it saves on loopback.
+const NO_COMPRESSION_PLUGIN = {
+  name: 'no-compression',
+  configurePreviewServer(server) {
+    server.middlewares.use((request, response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 /** Serves the output of `buildPreview`. Resolves to its origin `url` and `close`. */
 export async function serveBuiltPreview({ port, apiUrl }) {
   return createHandle(
@@ -37,6 +48,7 @@ export async function serveBuiltPreview({ port, apiUrl }) {
     await preview({
       configFile,
       logLevel: 'silent',
+      plugins: [NO_COMPRESSION_PLUGIN],
       preview: createServerOptions({ port, apiUrl }),
     }),
   );

@@ -1,41 +1,10 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { ListRow, SearchInput, SelectRow, Sheet, Text } from '../../components';
+import { SelectRow } from '../../components';
 import { useLocale } from '../../hooks';
-import { searchCities } from './searchCities';
 
-function CitySheet({ title, onSelect, onClose }) {
-  const { t, formatList } = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const cities = searchCities(searchText);
-  const hint = searchText.trim().length > 1 ? t('city.noMatches') : t('city.hint');
-
-  return (
-    <Sheet
-      isTall
-      title={title}
-      header={<SearchInput label={t('city.search')} onSearch={setSearchText} />}
-      onClose={onClose}
-    >
-      {cities.length === 0 && <Text color="textSecondary">{hint}</Text>}
-      <View>
-        {cities.map(city => (
-          <ListRow
-            key={city.id}
-            icon="location-outline"
-            label={city.name}
-            description={formatList([city.region, t(`countries.${city.country}`)].filter(Boolean))}
-            onPress={() => {
-              onSelect(city);
-              onClose();
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
-  );
-}
+// The sheet brings the city list of 4 MB, which most launches never need.
+const CitySheet = lazy(() => import('./CitySheet'));
 
 export function CityField({ control, context }) {
   const { t, formatCity } = useLocale();
@@ -52,7 +21,9 @@ export function CityField({ control, context }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <CitySheet title={label} onSelect={field.onChange} onClose={() => setIsOpen(false)} />
+        <Suspense>
+          <CitySheet title={label} onSelect={field.onChange} onClose={() => setIsOpen(false)} />
+        </Suspense>
       )}
     </>
   );

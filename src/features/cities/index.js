@@ -1,2 +1,1 @@
 export { CityField } from './CityField';
-export { searchCities } from './searchCities';

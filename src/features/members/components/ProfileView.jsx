@@ -26,7 +26,7 @@ import { LikeButton } from './LikeButton';
 import { CreatorLine } from './MemberLines';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ProfileFacts } from './ProfileFacts';
-import { HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
+import { HEADER_HEIGHT, NameBar } from './NameBar';
 
 const LIKE_POSITION = { position: 'absolute', top: -30, end: 28 };
 const FOOTER_STYLE = [shadows.card, { backgroundColor: colors.surface }];
@@ -131,7 +131,7 @@ export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMen
           <Details query={query} viewer={viewer} />
         </Panel>
       </ScrollView>
-      <ProfileHeader member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
+      <NameBar member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
       {footer && <Footer style={FOOTER_STYLE}>{footer}</Footer>}
     </Flex>
   );

@@ -38,7 +38,7 @@ const Controls = styled(Row)`
 `;
 
 /** Floats over the photo, and becomes a bar with the name once the photo has scrolled away. */
-export function ProfileHeader({ member, isOverPhoto, onOpenMenu }) {
+export function NameBar({ member, isOverPhoto, onOpenMenu }) {
   const { t, formatName } = useLocale();
   const insets = useSafeAreaInsets();
   const fade = useAnimatedStyle(() => ({ opacity: withSpring(isOverPhoto ? 0 : 1, SPRING) }));
