@@ -1,9 +1,9 @@
 import { PUBLIC } from '../server/src/http/authorize.js';
 import { MODERATOR_LOGIN, TEST_LOGINS } from './seed/logins.js';
-import { seedNeighbours } from './seed/population.js';
+import { seedCityMembers } from './seed/population.js';
 import { expireDevSubscriptions } from './standins/devReceiptVerifier.js';
 
-const NEIGHBOUR_COUNT = 16;
+const CITY_MEMBER_COUNT = 16;
 
 /** The routes behind the preview's panel. */
 export const createDevRoutes = mailbox =>
@@ -13,9 +13,9 @@ export const createDevRoutes = mailbox =>
     app.get('/dev/mailbox', PUBLIC, () => mailbox.emails);
 
     app.post('/dev/seed', PUBLIC, async ({ body: { city } }) => {
-      const profiles = await seedNeighbours(services, {
+      const profiles = await seedCityMembers(services, {
         city,
-        count: NEIGHBOUR_COUNT,
+        count: CITY_MEMBER_COUNT,
         seed: Date.now(),
       });
       return { profileCount: profiles.length };

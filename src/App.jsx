@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { createAppServices } from './app/appServices';
 import { Providers } from './app/Providers';
-import { Recovery } from './app/Recovery';
+import { ErrorFallback } from './app/ErrorFallback';
 import { Startup } from './app/Startup';
 
 /** `platform` holds the adapters of `platform/interfaces.js`, chosen by the entry point. */
@@ -10,7 +10,7 @@ export function App({ platform }) {
   const [services] = useState(() => createAppServices(platform));
   return (
     <Providers services={services}>
-      <ErrorBoundary FallbackComponent={Recovery}>
+      <ErrorBoundary FallbackComponent={ErrorFallback}>
         <Startup />
       </ErrorBoundary>
     </Providers>

@@ -74,12 +74,12 @@ export async function seedChats(
 }
 
 /** Gives `profile` likes, visits, and interests in every state, from ten `others`. */
-export async function seedAttention(services, profile, others) {
+export async function seedInteractions(services, profile, others) {
   for (const [index, other] of others.entries()) {
-    const earlier = rewindClock(services, 30 + index ** 2 * 150);
-    await recordVisit(earlier, other, profile.id);
-    if (index < 6) await addLike(earlier, other, profile.id);
-    if (index % 4 === 1) await addLike(earlier, profile, other.id);
+    const pastServices = rewindClock(services, 30 + index ** 2 * 150);
+    await recordVisit(pastServices, other, profile.id);
+    if (index < 6) await addLike(pastServices, other, profile.id);
+    if (index % 4 === 1) await addLike(pastServices, profile, other.id);
   }
 
   const rewindDays = dayCount => rewindClock(services, dayCount * DAY_MINUTES);

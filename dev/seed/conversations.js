@@ -45,21 +45,21 @@ export async function seedChat(
   services,
   { recipient, minutesAgo, lines: [[suitor, opening], ...lines] },
 ) {
-  const atOpening = rewindClock(services, minutesAgo);
-  const { id } = await seedInterest(atOpening, suitor, recipient, opening);
-  const { chatId } = await acceptInterest(atOpening, recipient, id);
+  const openingServices = rewindClock(services, minutesAgo);
+  const { id } = await seedInterest(openingServices, suitor, recipient, opening);
+  const { chatId } = await acceptInterest(openingServices, recipient, id);
 
   for (const [index, [sender, content]] of lines.entries()) {
-    const atLine = rewindClock(services, minutesAgo - (index + 1) * MINUTES_BETWEEN_MESSAGES);
+    const lineServices = rewindClock(services, minutesAgo - (index + 1) * MINUTES_BETWEEN_MESSAGES);
     const reader = createReader(sender.ownerAccountId, sender.id);
     const draft = {
       chatId,
       senderProfileId: sender.id,
       clientId: randomUUID(),
-      ...(await buildContent(atLine, sender, content)),
+      ...(await buildContent(lineServices, sender, content)),
     };
-    const [message] = await sendMessages(atLine, [{ reader, draft }]);
-    await markRead(atLine, reader, { chatId, readAt: message.sentAt });
+    const [message] = await sendMessages(lineServices, [{ reader, draft }]);
+    await markRead(lineServices, reader, { chatId, readAt: message.sentAt });
   }
   return chatId;
 }

@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import { createModerator } from '../../server/src/features/moderation/moderators.js';
 import { submitPublicReport } from '../../server/src/features/safety/reports.js';
-import { seedAttention, seedChats } from './activity.js';
-import { seedCast } from './cast.js';
+import { seedInteractions, seedChats } from './activity.js';
+import { seedNamedMembers } from './namedMembers.js';
 import { MODERATOR_LOGIN } from './logins.js';
-import { seedNeighbours } from './population.js';
+import { seedCityMembers } from './population.js';
 import { seedSelfie } from './records.js';
 import { CITIES } from './samples.js';
 
@@ -20,22 +20,22 @@ const MEMBER_COUNTS = {
 
 export const isSeeded = async ({ db }) => (await db.execute(sql`select from accounts limit 1`)) > 0;
 
-/** `memberCounts` needs at least 20 members in all. Returns the named people. */
+/** `memberCounts` needs at least 20 members in all. Returns the named members. */
 export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
-  const cast = await seedCast(services);
+  const members = await seedNamedMembers(services);
   const population = [];
   for (const [seed, count] of Object.entries(memberCounts)) {
-    population.push(...(await seedNeighbours(services, { city: CITIES[seed], count, seed })));
+    population.push(...(await seedCityMembers(services, { city: CITIES[seed], count, seed })));
   }
 
-  await seedChats(services, cast);
-  for (const profile of [cast.amina, cast.idris, cast.safiya, cast.yusuf]) {
+  await seedChats(services, members);
+  for (const profile of [members.amina, members.idris, members.safiya, members.yusuf]) {
     const others = population.filter(other => other.gender !== profile.gender).slice(0, 10);
-    await seedAttention(services, profile, others);
+    await seedInteractions(services, profile, others);
   }
 
   await createModerator(services, MODERATOR_LOGIN);
-  await seedSelfie(services, cast.safiya);
+  await seedSelfie(services, members.safiya);
   const report = {
     email: 'someone@rifqa.test',
     firstName: 'Bilal',
@@ -43,5 +43,5 @@ export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
     details: 'I think my sister made a profile of me.',
   };
   await submitPublicReport(services, report, '127.0.0.1');
-  return cast;
+  return members;
 }

@@ -8,25 +8,27 @@ const SPREAD_DEGREES = 0.16;
 
 /** Returns a function that gives the same numbers from 0 to 1 for the same `seed`. */
 function createRandom(seed) {
-  let drawCount = 0;
+  let callCount = 0;
   return () => {
-    drawCount += 1;
-    return hash('sha256', `${seed} ${drawCount}`, 'buffer').readUInt32BE() / 2 ** 32;
+    callCount += 1;
+    return hash('sha256', `${seed} ${callCount}`, 'buffer').readUInt32BE() / 2 ** 32;
   };
 }
 
-/** Returns believable wizard answers. `fixedAnswers` needs a `gender` and a `city`. */
+/** Returns realistic wizard answers. `fixedAnswers` needs a `gender` and a `city`. */
 export function generateAnswers(seed, { age, ...fixedAnswers }) {
-  const drawNumber = createRandom(seed);
-  const pickItem = items => items[Math.floor(drawNumber() * items.length)];
-  const pickEarlyItem = items => items[Math.floor(drawNumber() ** 3 * items.length)];
+  const getRandomNumber = createRandom(seed);
+  const pickItem = items => items[Math.floor(getRandomNumber() * items.length)];
+  const pickSkewedItem = items => items[Math.floor(getRandomNumber() ** 3 * items.length)];
   const { gender, city } = fixedAnswers;
   const child = gender === 'male' ? 'son' : 'daughter';
-  const createdFor = fixedAnswers.createdFor ?? pickEarlyItem(['self', child, 'sibling']);
+  const createdFor = fixedAnswers.createdFor ?? pickSkewedItem(['self', child, 'sibling']);
   const firstName = fixedAnswers.firstName ?? pickItem(FIRST_NAMES[gender]);
-  const birthYear = new Date().getUTCFullYear() - 1 - (age ?? 22 + Math.floor(drawNumber() * 16));
-  const maritalHistory = drawNumber() < 0.85 ? 'never_married' : pickItem(['divorced', 'widowed']);
-  const drawOffset = () => (drawNumber() - 0.5) * SPREAD_DEGREES;
+  const birthYear =
+    new Date().getUTCFullYear() - 1 - (age ?? 22 + Math.floor(getRandomNumber() * 16));
+  const maritalHistory =
+    getRandomNumber() < 0.85 ? 'never_married' : pickItem(['divorced', 'widowed']);
+  const getRandomOffset = () => (getRandomNumber() - 0.5) * SPREAD_DEGREES;
 
   return {
     ...(HERITAGES.find(heritage => heritage.homeCountry === city.country) ?? pickItem(HERITAGES)),
@@ -36,27 +38,29 @@ export function generateAnswers(seed, { age, ...fixedAnswers }) {
     subjectAgrees: true,
     birthDate: `${birthYear}-0${pickItem([2, 3, 5, 6, 8, 9])}-${pickItem([11, 14, 19, 23, 27])}`,
     position:
-      createdFor === 'self' ? { lat: city.lat + drawOffset(), lng: city.lng + drawOffset() } : null,
-    faithLevel: pickEarlyItem(CHOICES.faithLevel.slice(0, 3)),
-    prayer: pickEarlyItem(CHOICES.prayer.slice(0, 3)),
-    hijab: pickEarlyItem(['hijab', 'sometimes', 'none']),
-    beard: pickEarlyItem(['trimmed', 'full', 'none']),
-    hasChildren: maritalHistory !== 'never_married' && drawNumber() < 0.5,
-    wantsChildren: pickEarlyItem(CHOICES.wantsChildren),
+      createdFor === 'self'
+        ? { lat: city.lat + getRandomOffset(), lng: city.lng + getRandomOffset() }
+        : null,
+    faithLevel: pickSkewedItem(CHOICES.faithLevel.slice(0, 3)),
+    prayer: pickSkewedItem(CHOICES.prayer.slice(0, 3)),
+    hijab: pickSkewedItem(['hijab', 'sometimes', 'none']),
+    beard: pickSkewedItem(['trimmed', 'full', 'none']),
+    hasChildren: maritalHistory !== 'never_married' && getRandomNumber() < 0.5,
+    wantsChildren: pickSkewedItem(CHOICES.wantsChildren),
     marriageTimeline: pickItem(CHOICES.marriageTimeline),
-    relocate: drawNumber() < 0.6,
+    relocate: getRandomNumber() < 0.6,
     bio: BIO_SENTENCES[createdFor === 'self' ? 'self' : 'family']
       .map(pickItem)
       .join(' ')
       .replace('NAME', firstName),
     profession: pickItem(PROFESSIONS),
-    education: pickEarlyItem(['bachelor', 'master', 'doctorate']),
-    sect: pickEarlyItem(CHOICES.sect),
-    faithBackground: drawNumber() < 0.93 ? 'born_muslim' : 'revert',
-    heightCm: Math.round((gender === 'male' ? 168 : 154) + drawNumber() * 20),
-    photosBlurred: gender === 'female' && drawNumber() < 0.3,
+    education: pickSkewedItem(['bachelor', 'master', 'doctorate']),
+    sect: pickSkewedItem(CHOICES.sect),
+    faithBackground: getRandomNumber() < 0.93 ? 'born_muslim' : 'revert',
+    heightCm: Math.round((gender === 'male' ? 168 : 154) + getRandomNumber() * 20),
+    photosBlurred: gender === 'female' && getRandomNumber() < 0.3,
     photoCount: pickItem([1, 2, 3]),
-    isVerified: drawNumber() < 0.45,
+    isVerified: getRandomNumber() < 0.45,
     ...fixedAnswers,
   };
 }
@@ -67,7 +71,7 @@ export async function seedMember(services, seed, fixedAnswers) {
 }
 
 /** Creates `count` members around `city`, alternating women and men. */
-export const seedNeighbours = (services, { city, count, seed }) =>
+export const seedCityMembers = (services, { city, count, seed }) =>
   new PQueue({ concurrency: 4 }).addAll(
     Array.from({ length: count }, (_, index) => () => {
       const gender = CHOICES.gender[index % 2];

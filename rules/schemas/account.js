@@ -2,10 +2,10 @@ import { boolean, object, string } from 'yup';
 import { DEFAULT_LANGUAGE } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { extractDigits } from '../text.js';
-import { field, normalizedString } from './fields.js';
+import { field, createNormalizedString } from './fields.js';
 
 // Keyboards differ in whether they compose accents, so both forms must give the same hash.
-const password = normalizedString(value => value.normalize('NFC')).required();
+const password = createNormalizedString(value => value.normalize('NFC')).required();
 
 const newPassword = password.test('length', 'password_length', value => {
   const length = Array.from(value ?? '').length;
@@ -46,7 +46,9 @@ export const signUpFormSchema = newAccountSchema.shape({
 export const signInSchema = object({ email: field.email(), password, device });
 
 export const verificationCodeSchema = object({
-  code: normalizedString(extractDigits).required().length(LIMITS.codeLength, 'code_incorrect'),
+  code: createNormalizedString(extractDigits)
+    .required()
+    .length(LIMITS.codeLength, 'code_incorrect'),
 });
 
 export const passwordSchema = object({ password });

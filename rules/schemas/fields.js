@@ -22,11 +22,11 @@ setLocale({
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-export const normalizedString = normalize =>
+export const createNormalizedString = normalize =>
   string().transform(value => (typeof value === 'string' ? normalize(value) : value));
 
-const boundedText = (normalize, maxLength) =>
-  normalizedString(value => (isBlank(value) ? '' : normalize(value))).test(
+const createBoundedText = (normalize, maxLength) =>
+  createNormalizedString(value => (isBlank(value) ? '' : normalize(value))).test(
     'length',
     'too_long',
     value => !value || countCharacters(value) <= maxLength,
@@ -34,8 +34,8 @@ const boundedText = (normalize, maxLength) =>
 
 /** Schema builders. They are nouns, as yup's own are. */
 export const field = {
-  text: maxLength => boundedText(normalizeText, maxLength),
-  line: maxLength => boundedText(normalizeLine, maxLength),
+  text: maxLength => createBoundedText(normalizeText, maxLength),
+  line: maxLength => createBoundedText(normalizeLine, maxLength),
   choice: name => string().oneOf(CHOICES[name]),
   integer: (min, max) => number().integer().min(min).max(max),
   id: () => string().matches(UUID_PATTERN),
@@ -51,7 +51,7 @@ export const field = {
       .test('iso', 'invalid', value => value === undefined || new Date(value).toJSON() === value),
 
   email: () =>
-    normalizedString(normalizeEmail)
+    createNormalizedString(normalizeEmail)
       .required()
       .max(LIMITS.emailLength)
       .email()

@@ -1,6 +1,6 @@
 import { number, object, string } from 'yup';
 
-const urlWithScheme = (...schemes) =>
+const createUrlSchema = (...schemes) =>
   string().test(
     'url',
     `must start with ${schemes.map(scheme => `${scheme}://`).join(' or ')}`,
@@ -10,30 +10,30 @@ const urlWithScheme = (...schemes) =>
 // Each message is explicit because the shared rules replace yup's defaults with error codes.
 const REQUIRED = 'is required';
 
-function integerInRange(min, max) {
+function createIntegerSchema(min, max) {
   const message = `must be an integer from ${min} to ${max}`;
   return number().typeError(message).integer(message).min(min, message).max(max, message);
 }
 
 const environmentSchema = object({
-  DATABASE_URL: urlWithScheme('postgres', 'postgresql').required(REQUIRED),
-  SMTP_URL: urlWithScheme('smtp', 'smtps').required(REQUIRED),
+  DATABASE_URL: createUrlSchema('postgres', 'postgresql').required(REQUIRED),
+  SMTP_URL: createUrlSchema('smtp', 'smtps').required(REQUIRED),
   MAIL_FROM: string().required(REQUIRED).matches(/@/, 'must hold an email address'),
-  PUBLIC_URL: urlWithScheme('https', 'http')
+  PUBLIC_URL: createUrlSchema('https', 'http')
     .required(REQUIRED)
     .transform(value => value.replace(/\/+$/, '')),
   SECRET_KEY: string().required(REQUIRED).min(32, 'must have at least 32 characters'),
   HOST: string().default('127.0.0.1'),
-  PORT: integerInRange(0, 65535).default(3000),
+  PORT: createIntegerSchema(0, 65535).default(3000),
   TRUSTED_PROXIES: string().default('loopback'),
-  REQUESTS_PER_MINUTE: integerInRange(1, Number.MAX_SAFE_INTEGER).default(3000),
+  REQUESTS_PER_MINUTE: createIntegerSchema(1, Number.MAX_SAFE_INTEGER).default(3000),
   LOG_LEVEL: string()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'], 'must be one of ${values}')
     .default('info'),
   OPERATOR_NAME: string().default('Rifqa'),
   OPERATOR_EMAIL: string().email('must be an email address'),
-  APP_STORE_URL: urlWithScheme('https'),
-  PLAY_STORE_URL: urlWithScheme('https'),
+  APP_STORE_URL: createUrlSchema('https'),
+  PLAY_STORE_URL: createUrlSchema('https'),
   APP_ID: string().default('app.rifqa'),
   APPLE_TEAM_ID: string(),
   APPLE_ENVIRONMENTS: string().matches(

@@ -12,15 +12,15 @@ export function startLiveUpdates(services) {
   const { api, session, connection, connectivity, queryClient, chats, refreshQueries } = services;
   const { events } = connection;
   const refreshAccount = () => session.refreshAccount().catch(ignoreError);
-  const listLiveProfiles = () =>
+  const listPublishedProfiles = () =>
     (session.store.getState().account?.profiles ?? []).filter(profile => !profile.isTakenDown);
-  let checkedInAtMs = 0;
+  let activityReportedAtMs = 0;
 
-  async function checkIn() {
-    if (Date.now() - checkedInAtMs < HOUR_MS) return;
-    const profiles = listLiveProfiles();
+  async function reportActivity() {
+    if (Date.now() - activityReportedAtMs < HOUR_MS) return;
+    const profiles = listPublishedProfiles();
     await Promise.all(profiles.map(profile => api.post(`${getProfilePath(profile.id)}/activity`)));
-    checkedInAtMs = Date.now();
+    activityReportedAtMs = Date.now();
     await refreshPositions(services, profiles);
   }
 
@@ -44,15 +44,15 @@ export function startLiveUpdates(services) {
     connectivity.reportReachability(true);
     refreshAccount();
     refreshQueries();
-    checkIn().catch(ignoreError);
+    reportActivity().catch(ignoreError);
   });
-  // The answer shows why: the session ended, the account is suspended, or the server is unreachable.
+  // `GET /auth/me` distinguishes an expired session, a suspension and an unreachable server.
   events.on('closed', ({ closeCode, wasReady }) => {
     if (closeCode === SOCKET_CLOSE_CODES.unauthorized || !wasReady) refreshAccount();
   });
   events.on('account.updated', () => {
     refreshAccount();
-    for (const { id } of listLiveProfiles()) {
+    for (const { id } of listPublishedProfiles()) {
       invalidatePath(queryClient, `${getProfilePath(id)}/walis`);
       invalidatePath(queryClient, `${getProfilePath(id)}/invitations`);
     }
@@ -67,7 +67,7 @@ export function startLiveUpdates(services) {
     ),
     watchForeground(() => {
       connection.resume();
-      checkIn().catch(ignoreError);
+      reportActivity().catch(ignoreError);
     }),
   ];
   const { account } = session.store.getState();

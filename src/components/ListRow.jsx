@@ -10,7 +10,7 @@ import { Card, Column, Divider, Flex, Wrap } from './layout';
 import { Heading, Text } from './Text';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 const THUMB_STYLE = { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.surface };
 
 const Frame = styled(Touchable)`
@@ -71,13 +71,13 @@ const Track = styled.View`
 `;
 
 export function SwitchRow({ isOn, onChange, ...props }) {
-  const offset = isOn ? THUMB_TRAVEL * getDirectionSign() : 0;
-  const position = useAnimatedStyle(() => ({
+  const offset = isOn ? THUMB_ON_OFFSET * getDirectionSign() : 0;
+  const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(offset, SPRING) }],
   }));
   const track = (
     <Track $isOn={isOn}>
-      <Animated.View style={[THUMB_STYLE, position]} />
+      <Animated.View style={[THUMB_STYLE, positionStyle]} />
     </Track>
   );
   return (

@@ -51,7 +51,7 @@ export function ErrorBar({ error, onRetry }) {
   );
 }
 
-const Strip = styled(Row)`
+const StatusRow = styled(Row)`
   justify-content: center;
   padding: 6px ${spacing.md}px;
   background-color: ${colors.text};
@@ -61,11 +61,11 @@ export function OfflineBar() {
   const { t } = useLocale();
   if (useIsOnline()) return null;
   return (
-    <Strip role="status">
+    <StatusRow role="status">
       <Icon name="cloud-offline-outline" size={16} color="onColor" />
       <Text variant="small" weight="semibold" color="onColor">
         {t('common.offline')}
       </Text>
-    </Strip>
+    </StatusRow>
   );
 }

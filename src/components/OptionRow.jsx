@@ -23,7 +23,7 @@ export const OptionRow = ({
   label,
   description,
   isSelected,
-  restingMark = 'chevron-forward',
+  unselectedIcon = 'chevron-forward',
   onPress,
 }) => (
   <Frame
@@ -45,7 +45,7 @@ export const OptionRow = ({
       )}
     </Flex>
     <Icon
-      name={isSelected ? 'checkmark' : restingMark}
+      name={isSelected ? 'checkmark' : unselectedIcon}
       size={20}
       color={isSelected ? 'onColor' : 'inactive'}
     />
@@ -59,7 +59,7 @@ export const OptionRowGroup = ({ label, options, value, onChange }) => (
       <OptionRow
         key={option.value}
         label={option.label}
-        restingMark="ellipse-outline"
+        unselectedIcon="ellipse-outline"
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
       />

@@ -12,7 +12,7 @@ const EmptyFrame = styled.View`
   padding-top: ${spacing.xxl}px;
 `;
 
-const BarFrame = styled.View`
+const ErrorFrame = styled.View`
   padding: ${spacing.xs}px ${spacing.md}px;
 `;
 
@@ -52,9 +52,9 @@ export function PagedList({ list, rowHeight, empty, end, inset = spacing.md, ...
   return (
     <>
       {hasRefreshError && (
-        <BarFrame>
+        <ErrorFrame>
           <ErrorBar error={error} onRetry={refreshList} />
-        </BarFrame>
+        </ErrorFrame>
       )}
       <FlashList
         data={items}

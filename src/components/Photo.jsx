@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { usePlatform } from '../platform/PlatformContext';
 import { colors, radii } from '../theme';
 import { Icon } from './Icon';
-import { Fill } from './layout';
+import { AbsoluteFill } from './layout';
 
 const Frame = styled.View`
   overflow: hidden;
@@ -15,9 +15,9 @@ export function Photo({ photo, rendition = 'card', iconSize = 72, style, childre
   const { views } = usePlatform();
   return (
     <Frame style={style}>
-      <Fill>
+      <AbsoluteFill>
         <Icon name="person" size={iconSize} color="softRose" />
-      </Fill>
+      </AbsoluteFill>
       {photo && (
         <views.CachedImage
           uri={photo[`${rendition}Url`]}

@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-const Block = styled.View`
+const SkeletonBlock = styled.View`
   height: ${({ $height }) => $height}px;
   border-radius: ${radii.card}px;
   background-color: ${colors.border};
@@ -23,17 +23,17 @@ export function Skeleton({ height, count = 3 }) {
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true));
   }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[{ gap: spacing.md }, pulse]}
+      style={[{ gap: spacing.md }, opacityStyle]}
     >
       {Array.from({ length: count }, (_, index) => (
-        <Block key={index} $height={height} />
+        <SkeletonBlock key={index} $height={height} />
       ))}
     </Animated.View>
   );

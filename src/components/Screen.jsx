@@ -22,13 +22,13 @@ export function Screen({ background = 'surface', children }) {
 /** For a screen whose top is dark. */
 export const LightStatusBar = () => useIsFocused() && <StatusBar barStyle="light-content" />;
 
-const Bar = styled(Row)`
+const HeaderRow = styled(Row)`
   gap: 12px;
   padding: 12px ${({ $inset }) => $inset}px ${spacing.sm}px;
 `;
 
 export const ScreenHeader = ({ title, leading, onBack, children }) => (
-  <Bar $inset={title ? spacing.md : spacing.lg}>
+  <HeaderRow $inset={title ? spacing.md : spacing.lg}>
     {leading || <BackButton onPress={onBack} />}
     {title && (
       <Flex>
@@ -36,11 +36,11 @@ export const ScreenHeader = ({ title, leading, onBack, children }) => (
       </Flex>
     )}
     {children}
-  </Bar>
+  </HeaderRow>
 );
 
 export const TabHeader = ({ title, subtitle, children }) => (
-  <Bar $inset={20}>
+  <HeaderRow $inset={20}>
     <Flex>
       <Heading variant="title">{title}</Heading>
       {subtitle && (
@@ -50,7 +50,7 @@ export const TabHeader = ({ title, subtitle, children }) => (
       )}
     </Flex>
     {children}
-  </Bar>
+  </HeaderRow>
 );
 
 export const TitleBlock = ({ title, subtitle }) => (

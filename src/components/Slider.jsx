@@ -35,10 +35,10 @@ const Thumb = styled(Range)`
  * `onChange(value, index)` reports the thumb that moved.
  */
 export function Slider({ min, max, thumbs, isMuted, onChange }) {
-  const [travel, setTravel] = useState(0);
+  const [trackLength, setTrackLength] = useState(0);
   const activeIndex = useRef(0);
   const values = thumbs.map(thumb => thumb.value);
-  const offsets = values.map(value => ((value - min) / (max - min)) * travel);
+  const offsets = values.map(value => ((value - min) / (max - min)) * trackLength);
 
   // A gesture can still hold the callbacks of an earlier render.
   const valuesRef = useRef(values);
@@ -53,7 +53,7 @@ export function Slider({ min, max, thumbs, isMuted, onChange }) {
   }
 
   function getValueAt({ x }) {
-    const fraction = (x - THUMB_SIZE / 2) / travel;
+    const fraction = (x - THUMB_SIZE / 2) / trackLength;
     return min + (I18nManager.isRTL ? 1 - fraction : fraction) * (max - min);
   }
 
@@ -72,7 +72,7 @@ export function Slider({ min, max, thumbs, isMuted, onChange }) {
     <GestureDetector gesture={gesture}>
       <Frame
         collapsable={false}
-        onLayout={event => setTravel(event.nativeEvent.layout.width - THUMB_SIZE)}
+        onLayout={event => setTrackLength(event.nativeEvent.layout.width - THUMB_SIZE)}
       >
         <Track />
         <Range

@@ -27,7 +27,7 @@ export function Tag({ icon, label, tone = 'rose', isLarge }) {
   );
 }
 
-const Disc = styled(Center)`
+const BadgeFrame = styled(Center)`
   min-width: 22px;
   min-height: 22px;
   padding: 0 6px;
@@ -41,7 +41,7 @@ export function CountBadge({ count, isCorner }) {
   const { t, formatNumber } = useLocale();
   if (!count) return null;
   return (
-    <Disc
+    <BadgeFrame
       accessible
       role="img"
       aria-label={t('common.newCount', { count })}
@@ -52,6 +52,6 @@ export function CountBadge({ count, isCorner }) {
           ? formatNumber(count)
           : `${formatNumber(LIMITS.unreadCountMax - 1)}+`}
       </Text>
-    </Disc>
+    </BadgeFrame>
   );
 }

@@ -7,7 +7,7 @@ export { getDirectionSign, getLayoutDirection, getLeftToRightRow } from './direc
 export { EmptyState } from './EmptyState';
 export { Icon, IconTile } from './Icon';
 export { BackButton, IconButton } from './IconButton';
-export { Card, Center, Column, Divider, Fill, Flex, Row, Wrap } from './layout';
+export { Card, Center, Column, Divider, AbsoluteFill, Flex, Row, Wrap } from './layout';
 export { ListRow, ListSection, SwitchRow } from './ListRow';
 export { ErrorBar, Notice, OfflineBar } from './Notice';
 export { OptionRow } from './OptionRow';
@@ -18,7 +18,7 @@ export { LoadError, QueryView, Skeleton } from './QueryView';
 export { Footer, LightStatusBar, Screen, ScreenHeader, TabHeader, TitleBlock } from './Screen';
 export { ScrollScreen } from './ScrollScreen';
 export { SearchInput } from './SearchInput';
-export { Segments } from './Segments';
+export { SegmentedControl } from './SegmentedControl';
 export { Slider } from './Slider';
 export { CountBadge, Tag } from './Tag';
 export { Heading, Text, TextInput, UserText } from './Text';

@@ -25,7 +25,7 @@ export const Flex = styled.View`
 `;
 
 /** Covers its parent and centres its children. */
-export const Fill = styled(Center)`
+export const AbsoluteFill = styled(Center)`
   position: absolute;
   top: 0;
   right: 0;

@@ -14,12 +14,12 @@ const ICONS = {
   Profile: 'person',
 };
 
-const Bar = styled.View`
+const TabList = styled.View`
   flex-direction: row;
   background-color: ${colors.surface};
 `;
 
-const Item = styled(Touchable)`
+const TabButton = styled(Touchable)`
   flex-grow: 1;
   flex-shrink: 1;
   align-items: center;
@@ -46,11 +46,11 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <Bar role="tablist" style={[shadows.raised, { paddingBottom: insets.bottom }]}>
+    <TabList role="tablist" style={[shadows.raised, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         return (
-          <Item
+          <TabButton
             key={route.key}
             role="tab"
             aria-selected={isSelected}
@@ -70,9 +70,9 @@ export function TabBar({ state, navigation, insets }) {
             >
               {t(`tabs.${route.name}`)}
             </Text>
-          </Item>
+          </TabButton>
         );
       })}
-    </Bar>
+    </TabList>
   );
 }

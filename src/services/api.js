@@ -35,7 +35,7 @@ export function createApi({ serverUrl, httpAdapter, getToken, onRefusal, onRespo
     },
     error => {
       const refusal = toRefusal(error);
-      // A late answer to an earlier sign-in must not end the current one.
+      // A late response to a request with an earlier token must not end the current session.
       if (error.config?.token === getToken()) onRefusal(refusal);
       throw refusal;
     },

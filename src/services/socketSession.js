@@ -4,7 +4,7 @@ import { ignoreError } from './ignoreError';
 
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 
-/** The protocol on one socket. An unanswered request closes it, which exposes a dead link. */
+/** The protocol on one socket. A request timeout closes it, which detects a lost connection. */
 export function startSocketSession(socket, { token, onReady, onEvent, onClose }) {
   const pendingRequests = new Map();
   const readyTimer = setTimeout(close, REQUEST_TIMEOUT_MS);

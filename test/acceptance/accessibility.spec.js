@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { createTourContext } from '../screens/tourContext.js';
-import { TOURS } from '../screens/tours/index.js';
+import { createScenarioContext } from '../screens/scenarioContext.js';
+import { SCENARIOS } from '../screens/scenarios/index.js';
 import { expect, test } from '../support/browser/fixtures.js';
 
 async function inspectScreen(page, name) {
@@ -15,9 +15,12 @@ async function inspectScreen(page, name) {
   expect.soft(seriousFaults, name).toEqual([]);
 }
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`axe finds no serious fault on the ${tourName} screens`, async ({ server, openPhone }) => {
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`axe finds no serious fault on the ${scenarioName} screens`, async ({
+    server,
+    openPhone,
+  }) => {
     test.slow();
-    await runTour(createTourContext({ server, openPhone, inspectScreen }));
+    await runScenario(createScenarioContext({ server, openPhone, inspectScreen }));
   });
 }

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser/fixtures.js';
-import { createTourContext } from './tourContext.js';
-import { TOURS } from './tours/index.js';
-import { tourOverview } from './tours/overview.js';
+import { createScenarioContext } from './scenarioContext.js';
+import { SCENARIOS } from './scenarios/index.js';
+import { captureOverviewScreens } from './scenarios/overview.js';
 
 const { SCREEN_LANGUAGES = 'en', SCREEN_SIZE = '390x844', TEXT_SCALE = '1' } = process.env;
 const [width, height] = SCREEN_SIZE.split('x').map(Number);
@@ -25,15 +25,18 @@ const findOverflowingTexts = () =>
     .map(element => element.textContent);
 
 for (const language of SCREEN_LANGUAGES.split(',')) {
-  for (const [tourName, runTour] of Object.entries({ overview: tourOverview, ...TOURS })) {
-    test(`${tourName} screens in ${language}`, async ({ server, openPhone }) => {
+  for (const [scenarioName, runScenario] of Object.entries({
+    overview: captureOverviewScreens,
+    ...SCENARIOS,
+  })) {
+    test(`${scenarioName} screens in ${language}`, async ({ server, openPhone }) => {
       async function inspectScreen(page, name) {
         await page.addStyleTag({ content: TEXT_SCALE_STYLE });
-        await page.screenshot({ path: `build/screens/${language}/${tourName}-${name}.png` });
+        await page.screenshot({ path: `build/screens/${language}/${scenarioName}-${name}.png` });
         expect.soft(await page.evaluate(findOverflowingTexts), name).toEqual([]);
       }
-      await runTour(
-        createTourContext({
+      await runScenario(
+        createScenarioContext({
           server,
           openPhone,
           language,

@@ -2,7 +2,7 @@ import { addDays } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { suspendAccount } from '../../server/src/features/moderation/suspensions.js';
 
-// Stores and moderators bring these states about in production, and their own suites test how.
+// Sets account states directly. The premium and moderation suites test the real transitions.
 
 export const setPremiumDays = (server, { accountId }, dayCount = 30) =>
   server.services.db.execute(sql`

@@ -6,7 +6,7 @@ import { clearReceipt } from '../../standins/flagBilling.js';
 import { PHONE_NAMES, openPhoneStores } from '../phoneStores.js';
 import { Section } from './Section.jsx';
 
-async function lapsePremium() {
+async function expirePremium() {
   // A phone that kept its receipt would restore the subscription.
   await Promise.all(PHONE_NAMES.map(name => clearReceipt(openPhoneStores(name).systemStorage)));
   await axios.post('/dev/lapse-premium', {});
@@ -17,7 +17,7 @@ export function SampleData() {
   const seed = useMutation({
     mutationFn: async city => (await axios.post('/dev/seed', { city })).data,
   });
-  const lapse = useMutation({ mutationFn: lapsePremium });
+  const lapse = useMutation({ mutationFn: expirePremium });
 
   function seedCity(city) {
     setQuery('');

@@ -76,7 +76,7 @@ export const requireKnownMember = (services, viewer, memberId) =>
         where blocker_account_id = ${viewer.ownerAccountId} and blocked_profile_id = member.id)`,
   );
 
-/** A deleted profile still leads to its last owner, so deleting it avoids no block or report. */
+/** Falls back to the last owner, so that blocks and reports apply after a profile is deleted. */
 export const getResponsibleAccountId = profile => profile.ownerAccountId ?? profile.formerAccountId;
 
 /** Locks the accounts behind `profile` and `member`, and returns the member as it is now. */

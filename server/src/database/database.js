@@ -38,7 +38,7 @@ export function createDatabase(databaseUrl, logger) {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Without keepalive, a query to a host that has vanished never ends.
+    // Without keepalive, a query to an unreachable host never settles.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     options: SESSION_OPTIONS.join(' '),
@@ -64,7 +64,7 @@ export function createDatabase(databaseUrl, logger) {
     }
   }
 
-  /** A deadlock's victim runs again, so `callback` must be safe to repeat after a rollback. */
+  /** Retries after a deadlock, so `callback` must be safe to repeat after a rollback. */
   async function transact(callback) {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {

@@ -16,7 +16,7 @@ function getBrowserLanguage(request) {
  * Adds `reply.sendPage(page)`, which renders the page whose words are `pages.<name>`.
  *
  * A page is `{name, language?, values?, forms?, showsStoreLinks?, refusal?}`. A form is
- * `{button, action?, hint?, style?, fields?, submitsItself?}`, where `button` is a key of `buttons` and
+ * `{button, action?, hint?, style?, fields?, autoSubmits?}`, where `button` is a key of `buttons` and
  * each field is `{name, type, label?, autocomplete?}` with a label from `fields`.
  */
 export async function registerPageSupport(app, { settings }) {

@@ -8,8 +8,8 @@ const hashQueue = new PQueue({ concurrency: 1 });
 /** The library's defaults are argon2id with OWASP's minimum cost. */
 export const hashPassword = password => hashQueue.add(() => hash(password));
 
-const DECOY_HASH = await hashPassword(generateToken());
+const DUMMY_HASH = await hashPassword(generateToken());
 
 /** Takes as long without a `passwordHash`, so that timing does not reveal an unknown address. */
 export const verifyPassword = (passwordHash, password) =>
-  hashQueue.add(() => verify(passwordHash ?? DECOY_HASH, password));
+  hashQueue.add(() => verify(passwordHash ?? DUMMY_HASH, password));

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { colors } from '../../theme';
 import { Icon } from '../Icon';
-import { Fill } from '../layout';
+import { AbsoluteFill } from '../layout';
 
 const SHORT_SCREEN_HEIGHT = 700;
 const ARCH_PATH = 'M56 140V74c0-30 26-40 44-60 18 20 44 30 44 60v66';
@@ -14,7 +14,7 @@ const STAR_TRANSFORMS = [
   'translate(178 96) scale(1.1)',
 ];
 
-const IconPosition = styled(Fill)`
+const IconPosition = styled(AbsoluteFill)`
   top: 20%;
 `;
 

@@ -36,29 +36,29 @@ const Label = styled(Text)`
   background-color: ${colors.surface};
 `;
 
-const Notes = styled(Row)`
+const HelperRow = styled(Row)`
   align-items: flex-start;
   padding: 0 ${spacing.sm}px;
 `;
 
 /** An outline with the label cut into it, and the error and `counter` below. */
 export function FieldFrame({ label, error, counter, isFocused, isPill, children }) {
-  const restingColor = isFocused ? 'rose' : 'border';
+  const validColor = isFocused ? 'rose' : 'border';
   return (
     <Column $gap={spacing.xs}>
       <Label aria-hidden variant="caption" weight="semibold" color="textMuted">
         {label}
       </Label>
-      <Outline $borderColor={error ? 'danger' : restingColor} $isPill={isPill}>
+      <Outline $borderColor={error ? 'danger' : validColor} $isPill={isPill}>
         {children}
       </Outline>
       {(error || counter) && (
-        <Notes>
+        <HelperRow>
           <Flex>
             <FieldError error={error} />
           </Flex>
           {counter}
-        </Notes>
+        </HelperRow>
       )}
     </Column>
   );

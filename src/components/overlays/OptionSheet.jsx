@@ -10,7 +10,7 @@ import { SearchInput } from '../SearchInput';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
-const MARKS = {
+const ICONS_BY_ROLE = {
   radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 };
@@ -23,7 +23,7 @@ export function OptionList({ label, options, value, onChange }) {
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map(option => {
         const isSelected = isMultiple ? value.includes(option.value) : value === option.value;
-        const { selected, unselected } = MARKS[role];
+        const { selected, unselected } = ICONS_BY_ROLE[role];
         return (
           <ListRow
             key={option.value}

@@ -49,15 +49,15 @@ function SheetPanel({ isTall, onClose, children }) {
     offset.set(withSpring(0, SHEET_SPRING));
   }, [offset]);
 
-  const drag = usePanGesture({
+  const dragGesture = usePanGesture({
     onUpdate: event => offset.set(Math.max(0, event.translationY)),
     onDeactivate: () => {
       if (offset.get() > DISMISS_DISTANCE) scheduleOnRN(onClose);
       offset.set(withSpring(0, SHEET_SPRING));
     },
   });
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const fade = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
 
   return (
     <KeyboardAvoidingView
@@ -65,7 +65,7 @@ function SheetPanel({ isTall, onClose, children }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.container}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -76,10 +76,10 @@ function SheetPanel({ isTall, onClose, children }) {
       <Animated.View
         style={[
           { flexGrow: isTall ? 1 : 0, flexShrink: 1, marginTop: insets.top + spacing.xs },
-          slide,
+          panelStyle,
         ]}
       >
-        <GestureDetector gesture={drag}>
+        <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <SheetEdge />
           </View>

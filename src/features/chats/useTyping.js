@@ -4,7 +4,7 @@ import { useServices } from '../../hooks';
 import { ignoreError } from '../../services/ignoreError';
 
 const SIGNAL_INTERVAL_MS = 3 * SECOND_MS;
-const SIGN_DURATION_MS = 5 * SECOND_MS;
+const INDICATOR_DURATION_MS = 5 * SECOND_MS;
 
 export function useIsPartnerTyping({ id: chatId, partner: { id: partnerId } }) {
   const { events } = useServices().connection;
@@ -12,19 +12,19 @@ export function useIsPartnerTyping({ id: chatId, partner: { id: partnerId } }) {
 
   useEffect(() => {
     let hideTimer;
-    function showSign(signal) {
+    function showIndicator(signal) {
       if (signal.chatId !== chatId || signal.profileId !== partnerId) return;
       setIsTyping(true);
       clearTimeout(hideTimer);
-      hideTimer = setTimeout(() => setIsTyping(false), SIGN_DURATION_MS);
+      hideTimer = setTimeout(() => setIsTyping(false), INDICATOR_DURATION_MS);
     }
-    const hideSign = message => message.senderProfileId === partnerId && setIsTyping(false);
-    events.on('chat.typing', showSign);
-    events.on('message.new', hideSign);
+    const hideIndicator = message => message.senderProfileId === partnerId && setIsTyping(false);
+    events.on('chat.typing', showIndicator);
+    events.on('message.new', hideIndicator);
     return () => {
       clearTimeout(hideTimer);
-      events.off('chat.typing', showSign);
-      events.off('message.new', hideSign);
+      events.off('chat.typing', showIndicator);
+      events.off('message.new', hideIndicator);
     };
   }, [events, chatId, partnerId]);
 

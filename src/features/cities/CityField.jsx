@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { SelectRow } from '../../components';
 import { useLocale } from '../../hooks';
 
-// The sheet brings the city list of 4 MB, which most launches never need.
+// Lazy, because the sheet imports the 4 MB city list, which most launches never need.
 const CitySheet = lazy(() => import('./CitySheet'));
 
 export function CityField({ control, context }) {

@@ -16,7 +16,7 @@ export function useProfileSwitch() {
     profiles: profiles.map(profile => ({
       ...profile,
       isActive: profile.id === activeProfile.id,
-      newsCount: profile.pendingInterestCount + (unreadCounts[profile.id] ?? 0),
+      unreadCount: profile.pendingInterestCount + (unreadCounts[profile.id] ?? 0),
     })),
     canAddProfile: profiles.length < LIMITS.profilesPerAccount,
     addProfile: () => navigation.navigate('Wizard'),

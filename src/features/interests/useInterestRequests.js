@@ -5,8 +5,8 @@ import { replaceListItems } from '../../services/queryCache';
 import { useActiveProfile } from '../session';
 import { refreshInterests } from './interestCache';
 
-/** Each of these refusals means that the interest is not as the screen shows it. */
-const OUTDATED_CODES = ['interest_closed', 'interest_exists'];
+/** Each of these refusals means that the cached interest is stale. */
+const STALE_INTEREST_CODES = ['interest_closed', 'interest_exists'];
 
 /** The requests that change the active profile's interest with `member`. */
 export function useInterestRequests(member) {
@@ -18,7 +18,7 @@ export function useInterestRequests(member) {
   const refreshBadge = () => session.refreshAccount().catch(ignoreError);
 
   function handleRefusal(error) {
-    if (OUTDATED_CODES.includes(error.code)) {
+    if (STALE_INTEREST_CODES.includes(error.code)) {
       refreshBadge();
       refreshQueries();
     }

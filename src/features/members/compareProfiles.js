@@ -13,7 +13,7 @@ export const isSameCity = (first, second) =>
 
 /** Returns the answers that two profiles share, and the differences that deserve a plain note. */
 export function compareProfiles(own, other) {
-  const wishes = [own.wantsChildren, other.wantsChildren];
+  const childrenAnswers = [own.wantsChildren, other.wantsChildren];
   const livesApart = !isSameCity(own.city, other.city);
   return {
     sharedFields: SHARED_FIELDS.filter(
@@ -21,7 +21,7 @@ export function compareProfiles(own, other) {
     ),
     sharedLanguages: own.languages.filter(language => other.languages.includes(language)),
     differences: [
-      wishes.includes('yes') && wishes.includes('no') && 'children',
+      childrenAnswers.includes('yes') && childrenAnswers.includes('no') && 'children',
       livesApart && !own.relocate && !other.relocate && 'neitherRelocates',
       livesApart && own.relocate !== other.relocate && 'oneRelocates',
     ].filter(Boolean),

@@ -29,7 +29,7 @@ export function updateMember(queryClient, { profilePath, memberId, changes }) {
 /** Drops the members from every cached list, and from the counts of Explore. */
 export function removeCards(queryClient, memberIds) {
   const isMatch = item => memberIds.includes(getCard(item).id);
-  // Every phone hears of every removal, so only one that lists the member asks for new counts.
+  // Removals are broadcast to all clients, so only one that lists the member refetches counts.
   const isListed = queryClient
     .getQueriesData({})
     .some(([, data]) => data?.pages?.some(page => page.items.some(isMatch)));

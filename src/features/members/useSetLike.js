@@ -27,7 +27,7 @@ export function useSetLike() {
       throw error;
     }
 
-    // A fetch that overtook the request has brought the old value back.
+    // A fetch that completed before the request can have restored the previous `isLiked`.
     const hasLaterTap =
       queryClient.isMutating({ predicate: ({ state }) => state.variables?.url === url }) > 0;
     if (!hasLaterTap) showLike(isLiked);

@@ -25,7 +25,7 @@ export function createPurchases({ api, session, billing }) {
 
     restorePurchases: async () => submitReceipts(await billing.restore()),
 
-    /** Completes a purchase that was interrupted before the server heard of it. */
+    /** Completes a purchase that was interrupted before its receipt reached the server. */
     resubmitEntitlements: async () => submitReceipts(await billing.entitlements()),
   };
 }

@@ -1,7 +1,7 @@
 import { calculateDistanceKm, Refusal } from '@rifqa/rules';
 import { getProfilePath } from '../session';
 
-// An approximate fix wanders, and a profile's position can change only a few times a day.
+// Approximate positions jitter, and the server rate-limits position changes.
 const MIN_MOVE_KM = 2;
 
 /** Asks for the permission. Returns null when it is refused. */
@@ -12,14 +12,14 @@ export async function readDevicePosition({ permissions, location }) {
     .catch(() => Promise.reject(new Refusal('position_unavailable')));
 }
 
-/** Moves the profiles that follow the phone, or returns them to their city without the permission. */
+/** Updates each device-located profile, or resets it to its city without the permission. */
 export async function refreshPositions({ api, platform: { permissions, location } }, profiles) {
-  const followers = profiles.filter(profile => profile.locationSource === 'device');
-  if (followers.length === 0) return;
+  const deviceLocatedProfiles = profiles.filter(profile => profile.locationSource === 'device');
+  if (deviceLocatedProfiles.length === 0) return;
   const isAllowed = (await permissions.checkPermission('location')) === 'granted';
   const position = isAllowed ? await location.getApproximatePosition() : null;
   await Promise.all(
-    followers
+    deviceLocatedProfiles
       .filter(
         profile => !position || calculateDistanceKm(position, profile.position) >= MIN_MOVE_KM,
       )

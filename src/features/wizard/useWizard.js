@@ -37,7 +37,7 @@ export function useWizard() {
     if (isSubmitSuccessful) reset(undefined, { keepValues: true });
   }, [isSubmitSuccessful, reset]);
 
-  function moveBy(stepCount) {
+  function moveSteps(stepCount) {
     const stepNames = [...listStepNames(getValues()), 'preview'];
     reset(getValues());
     setStepName(stepNames[stepNames.indexOf(stepName) + stepCount]);
@@ -52,7 +52,7 @@ export function useWizard() {
     ) {
       form.setError('wali.email', { message: 'own_address' });
     } else {
-      moveBy(1);
+      moveSteps(1);
     }
   }
 
@@ -71,7 +71,7 @@ export function useWizard() {
   return {
     form,
     stepName,
-    moveBy,
+    moveSteps,
     stepCount: stepNames.length,
     stepNumber: stepNames.indexOf(stepName) + 1,
     subject: {

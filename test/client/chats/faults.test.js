@@ -43,9 +43,9 @@ function generateSteps() {
 
 /** Kills the process of `sender`, which moves to the other one. Other phones wait for its restart. */
 async function killServer(sender) {
-  const index = processes.findIndex(({ url }) => url === sender.link.serverUrl);
+  const index = processes.findIndex(({ url }) => url === sender.network.serverUrl);
   await processes[index].stop('SIGKILL');
-  sender.link.serverUrl = processes[1 - index].url;
+  sender.network.serverUrl = processes[1 - index].url;
   processes[index] = await startProcess(processes[index].port);
 }
 
@@ -57,11 +57,11 @@ const waitWithoutBackoff = (phones, isDone, description) =>
   }, description);
 
 async function sendWithFault({ phones, sender, chatId, text, fault }) {
-  if (fault === 'beforeCommit' || fault === 'beforeAck') sender.link.faults.push(fault);
+  if (fault === 'beforeCommit' || fault === 'beforeAck') sender.network.faults.push(fault);
   await sender.sendText(chatId, text);
   if (fault === 'restartApp') await sender.restart();
   if (fault === 'killServer') await killServer(sender);
-  await waitWithoutBackoff(phones, () => sender.link.faults.length === 0, `the fault ${fault}`);
+  await waitWithoutBackoff(phones, () => sender.network.faults.length === 0, `the fault ${fault}`);
 }
 
 test(`every thread equals the database after link cuts, kills and restarts (seed ${SEED})`, async () => {

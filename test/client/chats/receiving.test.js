@@ -26,7 +26,8 @@ test('three texts sent offline and a fourth during catch-up arrive in order', as
   const { phone, manSocket, chatId } = await startCouple(server);
   await phone.goOffline();
   for (const text of ['1', '2', '3']) await manSocket.sendText(chatId, text);
-  phone.link.onResponse = ({ url }) => url.endsWith('/messages') && manSocket.sendText(chatId, '4');
+  phone.network.onResponse = ({ url }) =>
+    url.endsWith('/messages') && manSocket.sendText(chatId, '4');
 
   await phone.goOnline();
 
@@ -48,7 +49,7 @@ test('a catch-up that fails is repeated', async () => {
   const { phone, manSocket, chatId } = await startCouple(server);
   await phone.goOffline();
   await manSocket.sendText(chatId, 'Missed');
-  phone.link.onResponse = vi.fn().mockRejectedValueOnce(new Error('Response lost'));
+  phone.network.onResponse = vi.fn().mockRejectedValueOnce(new Error('Response lost'));
 
   await phone.goOnline();
 

@@ -12,7 +12,7 @@ test('three taps on Send and a lost acknowledgement make one message', async () 
   const { phone, man, chatId } = await startCouple(server);
   const { drafts } = phone.chats;
   const chat = phone.getChat(chatId);
-  phone.link.faults.push('beforeAck');
+  phone.network.faults.push('beforeAck');
   drafts.setText(chat, 'Salam');
 
   await Promise.all([drafts.sendText(chat), drafts.sendText(chat), drafts.sendText(chat)]);
@@ -29,7 +29,7 @@ test('two queued texts are sent in order when the killed app reopens online', as
   await phone.sendText(chatId, 'Second');
   phone.kill();
 
-  phone.link.isUp = true;
+  phone.network.isUp = true;
   await phone.restart();
 
   await expect.poll(() => phone.listTexts(chatId)).toEqual(['First', 'Second']);
@@ -101,13 +101,13 @@ test('an acknowledged text stays in the outbox until its thread can show it', as
   phone.chats.outbox.store.subscribe(() => (textsAtRemoval = phone.listTexts(chatId)));
   let closeCount = 0;
   phone.connection.events.on('closed', () => (closeCount += 1));
-  phone.link.onResponse = async () => {
+  phone.network.onResponse = async () => {
     if (closeCount > 0 && phone.connection.isReady()) return;
     await expect.poll(async () => (await getChat(man, chatId)).unreadCount).toBe(1);
     throw new Error('Response lost');
   };
 
-  phone.link.isUp = true;
+  phone.network.isUp = true;
   await phone.waitForEmptyOutbox();
 
   expect(textsAtRemoval).toEqual(['Missed', 'Queued']);

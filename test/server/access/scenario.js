@@ -39,7 +39,7 @@ import { takeSnapshot } from './snapshot.js';
 
 const getLastSegment = path => path.split('/').at(-1);
 
-async function addModerator(server) {
+async function createModeratorClient(server) {
   const credentials = { email: generateEmail(), password: PASSWORD };
   const moderator = await createModerator(server.services, credentials);
   const token = await signInModerator(server.services, credentials, '127.0.0.1');
@@ -61,7 +61,7 @@ async function createRoles(server) {
   const [parent, unverified, moderator, stranger, partner, blocked, suspended] = await Promise.all([
     actions.createParent(server),
     signUp(server),
-    addModerator(server),
+    createModeratorClient(server),
     ...startConcurrently(4, () => createMan(server)),
   ]);
   const [chatId] = await Promise.all(

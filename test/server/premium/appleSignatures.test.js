@@ -9,7 +9,7 @@ const forger = await createAppleSigner();
 
 const encodeSegment = value => Buffer.from(JSON.stringify(value)).toString('base64url');
 
-const expectRefusal = (jws, signer = apple) =>
+const expectInvalidSignature = (jws, signer = apple) =>
   expect(verifyAppleSignature(jws, signer.rootFingerprint)).rejects.toMatchObject({
     code: 'receipt_invalid',
   });
@@ -26,7 +26,7 @@ test.each([
   ['leaf', [forger.chain[0], apple.chain[1], apple.chain[2]]],
   ['signature', apple.chain],
 ])('refuses a forged %s', async (_, chain) => {
-  await expectRefusal(await forger.signClaims(CLAIMS, chain));
+  await expectInvalidSignature(await forger.signClaims(CLAIMS, chain));
 });
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   ['a leaf that expired before signedDate', { leaf: { notAfter: addDays(new Date(), -1) } }],
 ])('refuses %s', async (_, overrides) => {
   const signer = await createAppleSigner(overrides);
-  await expectRefusal(await signer.signClaims(CLAIMS), signer);
+  await expectInvalidSignature(await signer.signClaims(CLAIMS), signer);
 });
 
 test('accepts a leaf that expired after signedDate', async () => {
@@ -48,20 +48,20 @@ test('accepts a leaf that expired after signedDate', async () => {
 });
 
 test.each([0, 2, 4])('refuses a chain of %i certificates', async length => {
-  await expectRefusal(
+  await expectInvalidSignature(
     await apple.signClaims(CLAIMS, [...apple.chain, apple.chain[2]].slice(0, length)),
   );
 });
 
 test('refuses claims that were changed after signing', async () => {
   const [header, , signature] = (await apple.signClaims(CLAIMS)).split('.');
-  await expectRefusal(
+  await expectInvalidSignature(
     [header, encodeSegment({ ...CLAIMS, productId: 'rifqa.premium.12m' }), signature].join('.'),
   );
 });
 
 test('refuses an unsigned token', async () => {
-  await expectRefusal(
+  await expectInvalidSignature(
     `${encodeSegment({ alg: 'none', x5c: apple.chain })}.${encodeSegment(CLAIMS)}.`,
   );
 });

@@ -3,7 +3,7 @@ import { listOwnProfiles } from '../profiles/ownProfiles.js';
 import { listWards } from '../wali/links.js';
 import { getResendWaitSeconds } from './signUp.js';
 
-/** The answer of `GET /auth/me`: everything that decides which screens the app shows. */
+/** The response to `GET /auth/me`: everything that decides which screens the app shows. */
 export async function getAccountOverview(services, account) {
   const { id, email, emailVerified, role, language, units, emailNotices } = account;
   return {

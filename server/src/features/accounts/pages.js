@@ -17,7 +17,7 @@ const buildResetPage = ({ language, email }) => ({
 export async function registerAccountPages(app, { services }) {
   app.get('/verify/:token', PUBLIC, async ({ params }, reply) => {
     const { language } = await requireTokenAccount(services, 'verifyEmail', params.token);
-    const forms = [{ button: 'verifyEmail', submitsItself: true }];
+    const forms = [{ button: 'verifyEmail', autoSubmits: true }];
     return reply.sendPage({ name: 'verifyEmail', language, forms });
   });
 

@@ -34,7 +34,7 @@ const selectChatViews = reader => sql`
       limit ${LIMITS.unreadCountMax}) unread) as unread_count
   from ${buildChatSource(reader)}`;
 
-/** A blocked or suspended partner keeps only a first name; one who has left keeps nothing. */
+/** Omits the card of a blocked or suspended partner, and also the name of a deleted one. */
 function presentPartner(services, row, viewer) {
   const { id, firstName, gender } = row;
   if (row.status === 'deleted' || row.isTakenDown) return { id, isAvailable: false, hasLeft: true };

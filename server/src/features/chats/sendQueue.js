@@ -17,7 +17,7 @@ const writeBatch = withTransaction(async (services, requests) => {
   return sendMessages(services, requests);
 });
 
-async function writeAlone(services, request) {
+async function writeUnbatched(services, request) {
   try {
     const [result] = await writeBatch(services, [request]);
     return result;
@@ -56,7 +56,7 @@ export function createSendQueue(services) {
   async function sendWithRetries(request, deadline) {
     const result = await retryWhileBusy(services, deadline, () => writeInBatch(request)).catch(
       // Any request can have failed the batch. Repeating each is safe, because sends are idempotent.
-      () => retryWhileBusy(services, deadline, () => writeAlone(services, request)),
+      () => retryWhileBusy(services, deadline, () => writeUnbatched(services, request)),
     );
     if (result === CHAT_BUSY) throw new Error(`A send was blocked for ${SEND_TIMEOUT_MS} ms`);
     if (result instanceof Error) throw result;

@@ -30,7 +30,7 @@ function buildUpdate({ id, state }, { accountId, profileId, memberId, pendingSta
   return { accountIds: [accountId], event: 'interest.updated', data };
 }
 
-/** Tells each side what the other's card should now say. */
+/** Publishes the new `interestStatus` to the sender and the recipient of each interest. */
 export const publishInterestUpdates = (services, interests) =>
   publishEvents(
     services,

@@ -10,7 +10,7 @@ import { suspendAccount } from './suspensions.js';
 
 const isPublished = profile => Boolean(profile?.ownerAccountId) && !profile.isTakenDown;
 
-/** In the order of their buttons. Each `applyDecision` returns the log entries of what it did. */
+/** In display order. Each `applyDecision` returns its audit log entries. */
 const ACTIONS = {
   take_down: {
     isAvailable: ({ reason, profile }) => reason === 'no_consent' && isPublished(profile),

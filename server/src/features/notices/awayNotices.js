@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { withTransaction } from '../../database/database.js';
 import { buildUnreadCondition } from '../chats/signals.js';
 import { queueNotice } from './noticeEmails.js';
-import { stampActivity } from './presence.js';
+import { updateActivityTimestamp } from './presence.js';
 
 const AWAY_AFTER_MS = 5 * MINUTE_MS;
 const NOTICE_INTERVAL_MS = HOUR_MS;
@@ -12,7 +12,7 @@ const LOOKBACK_MS = 3 * NOTICE_INTERVAL_MS;
 function findAwayAccounts({ db, clock }) {
   const getTimeAgo = milliseconds => addMilliseconds(clock.now(), -milliseconds);
   return db.queryRows(sql`
-    with news as (
+    with unseen_events as (
       select recipient.owner_account_id, messages.sent_at as occurred_at, 'message' as kind
       from messages
       join chats on chats.id = messages.chat_id
@@ -32,8 +32,8 @@ function findAwayAccounts({ db, clock }) {
       count(*) filter (where kind = 'message') as message_count,
       count(*) filter (where kind = 'pending') as interest_count,
       count(*) filter (where kind = 'accepted') as acceptance_count
-    from news
-    join accounts on accounts.id = news.owner_account_id
+    from unseen_events
+    join accounts on accounts.id = unseen_events.owner_account_id
     left join account_activity on account_activity.account_id = accounts.id
     where email_notices and suspension_reason is null
       and (account_activity.account_id is null or (
@@ -44,7 +44,7 @@ function findAwayAccounts({ db, clock }) {
     having min(occurred_at) <= ${getTimeAgo(AWAY_AFTER_MS)}`);
 }
 
-/** Emails counts, and never content, to the accounts that have news and no open app. */
+/** Emails counts, and never content, to the accounts that have unseen events and no open socket. */
 export const sendAwayNotices = withTransaction(async services => {
   const accounts = await findAwayAccounts(services);
   for (const { messageCount, interestCount, acceptanceCount, ...account } of accounts) {
@@ -54,7 +54,7 @@ export const sendAwayNotices = withTransaction(async services => {
       path: messageCount + acceptanceCount > 0 ? '/app/chats' : '/app/interests',
     });
   }
-  await stampActivity(
+  await updateActivityTimestamp(
     services,
     accounts.map(account => account.id),
     'notice_sent_at',

@@ -11,7 +11,7 @@ export const queueNotice = (services, account, notice) =>
     unsubscribePath: `/unsubscribe/${services.keyring.encrypt('unsubscribe', account.id)}`,
   });
 
-export async function requireUnsubscriber(services, token) {
+export async function requireUnsubscribeAccount(services, token) {
   const account = await findAccount(services, services.keyring.decrypt('unsubscribe', token));
   if (!account) throw new Refusal('link_invalid');
   return account;

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { withTransaction } from '../../database/database.js';
 import { buildUnreadCondition } from '../chats/signals.js';
 import { queueNotice } from './noticeEmails.js';
-import { stampActivity } from './presence.js';
+import { updateActivityTimestamp } from './presence.js';
 
 const NOTIFIED_WALIS = sql`
   wali_links join accounts
@@ -38,7 +38,7 @@ export const sendWaliDigests = withTransaction(async services => {
     const counts = { messages: wali.messageCount };
     await queueNotice(services, wali, { name: 'waliDigest', counts, path: '/app/wali' });
   }
-  await stampActivity(
+  await updateActivityTimestamp(
     services,
     walis.map(wali => wali.id),
     'wali_digest_sent_at',

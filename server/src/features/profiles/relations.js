@@ -25,7 +25,7 @@ export const getProfileDetail = async (services, member, viewer) => ({
   isSupervised: (await countWalis(services, member.id)) > 0,
 });
 
-/** The answer for Profile Detail. `chatId` names the chat from which it was opened, if any. */
+/** Returns Profile Detail. `chatId` names the chat from which it was opened, if any. */
 export async function getMemberProfile(services, viewer, { memberId, chatId }) {
   const now = services.clock.now();
   const member = await requireVisibleMember(services, viewer, memberId);

@@ -32,7 +32,7 @@ async function collectEvidence(services, { reader, target, chatId }) {
   };
 }
 
-/** A chat's partner can be reported whatever has become of the chat or of the partner. */
+/** Returns the partner even if the chat has ended or the profile is deleted, for a report. */
 export async function requireChatPartner(services, reader, chatId) {
   const chat = await requireReadableChat(services, reader, chatId);
   return services.db.queryRow(sql`select * from profiles where id = ${getPartnerId(chat, reader)}`);

@@ -25,7 +25,7 @@ const findOpenPose = ({ db, clock }, profileId) =>
 const deleteSelfies = (services, profileId) =>
   deleteMedia(services, sql`profile_id = ${profileId} and purpose = 'selfie'`);
 
-/** Asking again returns the same pose, so nobody can draw poses until one suits an old photo. */
+/** Repeats an unexpired pose, so that a client cannot retry until one matches an old photo. */
 export const issuePose = withTransaction(async (services, ownProfile) => {
   const profile = await lockUnverifiedProfile(services, ownProfile);
   await assertBelowRateLimit(services, 'selfie', profile.id);

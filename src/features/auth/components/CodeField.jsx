@@ -17,7 +17,7 @@ import { colors, radii } from '../../../theme';
 // iOS sends no touches to a view whose opacity is 0.01 or less.
 const HIDDEN_INPUT_STYLE = [StyleSheet.absoluteFill, { opacity: 0.02, color: colors.transparent }];
 
-const Square = styled(Center)`
+const DigitCell = styled(Center)`
   flex: 1;
   min-height: 58px;
   border-radius: ${radii.button}px;
@@ -26,7 +26,7 @@ const Square = styled(Center)`
   background-color: ${({ $isFilled }) => ($isFilled ? colors.deepRose : colors.surface)};
 `;
 
-/** One input behind six squares, so that pasting and autofill work. The last digit submits. */
+/** One input behind six cells, so that pasting and autofill work. The last digit submits. */
 export function CodeField({ form }) {
   const { t } = useLocale();
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
@@ -44,7 +44,7 @@ export function CodeField({ form }) {
       <View>
         <Row aria-hidden style={getLeftToRightRow()}>
           {Array.from({ length: LIMITS.codeLength }, (_, index) => (
-            <Square
+            <DigitCell
               key={index}
               $isFilled={index < field.value.length}
               $isReached={index <= field.value.length}
@@ -52,7 +52,7 @@ export function CodeField({ form }) {
               <Text variant="heading" color="onColor">
                 {field.value[index]}
               </Text>
-            </Square>
+            </DigitCell>
           ))}
         </Row>
         <TextInput

@@ -1,14 +1,14 @@
 import { StatusBar } from 'react-native';
-import { ErrorBar, Fill, Flex, Footer, LatticeGradient, Mark } from '../../../components';
+import { ErrorBar, AbsoluteFill, Flex, Footer, LatticeGradient, Mark } from '../../../components';
 
 /** Shows no words unless there is an `error`, since the language may still be loading. */
 export const Splash = ({ error, onRetry }) => (
   <LatticeGradient name="brand" style={{ flex: 1 }}>
     <StatusBar barStyle="light-content" />
     <Flex>
-      <Fill>
+      <AbsoluteFill>
         <Mark size={104} />
-      </Fill>
+      </AbsoluteFill>
     </Flex>
     {error && (
       <Footer>

@@ -14,28 +14,28 @@ import { colors, spacing } from '../../../theme';
 import { CreatorLine } from '../../members';
 import { useIsPartnerTyping } from '../useTyping';
 
-const Bar = styled(Row)`
+const HeaderRow = styled(Row)`
   gap: 0;
   padding: ${spacing.sm}px ${spacing.md}px;
   padding-start: ${spacing.xs}px;
 `;
 
-const Partner = styled(Touchable)`
+const PartnerButton = styled(Touchable)`
   flex: 1;
   flex-direction: row;
   align-items: center;
   gap: 10px;
 `;
 
-const Strip = styled(Row)`
+const NoticeRow = styled(Row)`
   padding: ${spacing.sm}px 18px;
   background-color: ${({ $fill }) => colors[$fill]};
 `;
 
-function SupervisionStrip({ waliNames }) {
+function SupervisionNotice({ waliNames }) {
   const { t, formatList } = useLocale();
   return (
-    <Strip $fill="waliTint">
+    <NoticeRow $fill="waliTint">
       <Icon name="shield-checkmark" size={17} color="wali" />
       <Text variant="small" color="wali">
         <Text variant="small" weight="bold" color="wali">
@@ -43,7 +43,7 @@ function SupervisionStrip({ waliNames }) {
         </Text>
         {waliNames.length > 0 && ` · ${t('chat.readableBy', { names: formatList(waliNames) })}`}
       </Text>
-    </Strip>
+    </NoticeRow>
   );
 }
 
@@ -66,9 +66,9 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
 
   return (
     <>
-      <Bar>
+      <HeaderRow>
         <BackButton variant="plain" />
-        <Partner disabled={!partner.isAvailable} onPress={onOpenProfile}>
+        <PartnerButton disabled={!partner.isAvailable} onPress={onOpenProfile}>
           <Avatar photo={partner.photo} size={44} />
           <Flex>
             <Text variant="label" numberOfLines={1}>
@@ -76,17 +76,17 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
             </Text>
             {partner.isAvailable && <PartnerStatus chat={chat} />}
           </Flex>
-        </Partner>
+        </PartnerButton>
         <IconButton
           size={44}
           icon="ellipsis-vertical"
           label={t('common.more')}
           onPress={onOpenMenu}
         />
-      </Bar>
-      {chat.isSupervised && <SupervisionStrip waliNames={chat.waliNames} />}
+      </HeaderRow>
+      {chat.isSupervised && <SupervisionNotice waliNames={chat.waliNames} />}
       {isRelativeWriting && (
-        <Strip $fill="page">
+        <NoticeRow $fill="page">
           <Icon name="people-outline" size={17} color="textSecondary" />
           <Text variant="small" color="textSecondary">
             {t(`chat.writtenBy.${partner.createdBy}`, {
@@ -94,7 +94,7 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
               context: partner.gender,
             })}
           </Text>
-        </Strip>
+        </NoticeRow>
       )}
     </>
   );

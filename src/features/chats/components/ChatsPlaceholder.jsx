@@ -1,7 +1,7 @@
 import { LoadError, Skeleton } from '../../../components';
 import { useIsOnline, useServices } from '../../../hooks';
 
-/** Stands where chats will be once they load for the first time. */
+/** The loading or offline state before the first sync of chats. */
 export function ChatsPlaceholder() {
   const { connection } = useServices();
   return useIsOnline() ? (

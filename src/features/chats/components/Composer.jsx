@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {
   Column,
-  Fill,
+  AbsoluteFill,
   Flex,
   IconButton,
   Row,
@@ -18,7 +18,7 @@ import { isTooLong } from '../store/drafts';
 import { useComposer } from '../useComposer';
 import { useVoiceRecorder } from '../useVoiceRecorder';
 import { PhotoSender } from './PhotoSender';
-import { GradientDisc, RecordButton } from './RecordButton';
+import { GradientIcon, RecordButton } from './RecordButton';
 import { RecordingBar } from './RecordingBar';
 import { VoiceDraft } from './VoiceDraft';
 
@@ -42,7 +42,7 @@ const Input = styled(TextInput)`
 `;
 
 // Unmounting the input would close the keyboard and move the record button from under the finger.
-const InputCover = styled(Fill)`
+const InputCover = styled(AbsoluteFill)`
   flex-direction: row;
   align-items: flex-end;
   background-color: ${colors.surface};
@@ -113,7 +113,7 @@ export function Composer({ chat }) {
             aria-label={t('common.send')}
             onPress={isRecording ? recorder.sendRecording : sendDraft}
           >
-            <GradientDisc icon="send" />
+            <GradientIcon icon="send" />
           </Touchable>
         ) : (
           <RecordButton

@@ -12,7 +12,7 @@ import { VoiceBubble } from './VoiceBubble';
 
 const BUBBLES = { text: TextBubble, photo: PhotoBubble, voice: VoiceBubble };
 
-const Side = styled(Column)`
+const MessageColumn = styled(Column)`
   gap: 3px;
   align-items: ${({ $isOwn }) => ($isOwn ? 'flex-end' : 'flex-start')};
   padding-top: 6px;
@@ -22,7 +22,7 @@ const SeparatorRow = styled(Row)`
   padding: 12px 0 ${spacing.xs}px;
 `;
 
-const Rule = styled(Divider)`
+const SeparatorLine = styled(Divider)`
   flex: 1;
 `;
 
@@ -32,11 +32,11 @@ const NoticeFrame = styled(Center)`
 
 const Separator = ({ label, color }) => (
   <SeparatorRow>
-    <Rule />
+    <SeparatorLine />
     <Text variant="caption" weight="semibold" color={color}>
       {label}
     </Text>
-    <Rule />
+    <SeparatorLine />
   </SeparatorRow>
 );
 
@@ -47,7 +47,7 @@ function Message({ message, partner, wardName, isRead, onViewPhoto }) {
   const Bubble = BUBBLES[message.type];
 
   return (
-    <Side testID="message" $isOwn={isOwn}>
+    <MessageColumn testID="message" $isOwn={isOwn}>
       {wardName && (
         <Text variant="caption" weight="bold" color="textSecondary">
           {isOwn ? wardName : (partner.firstName ?? t('member.left'))}
@@ -65,7 +65,7 @@ function Message({ message, partner, wardName, isRead, onViewPhoto }) {
         />
       )}
       <DeliveryStatus message={message} showsMarks={isOwn && !wardName} isRead={isRead} />
-    </Side>
+    </MessageColumn>
   );
 }
 

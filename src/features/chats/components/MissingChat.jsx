@@ -3,7 +3,7 @@ import { EmptyState, ScrollScreen } from '../../../components';
 import { useIsOnline, useLocale, useServices } from '../../../hooks';
 import { ChatsPlaceholder } from './ChatsPlaceholder';
 
-/** A chat that is not on this phone: it has only just begun, or the reader has lost it. */
+/** Shown for a `chatId` that is not in the store: it is new, or access to it was revoked. */
 export function MissingChat({ scope, chatId }) {
   const { t } = useLocale();
   const { chats } = useServices();

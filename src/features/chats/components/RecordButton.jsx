@@ -8,7 +8,7 @@ import { colors, radii, shadows, SPRING } from '../../../theme';
 
 const CANCEL_DISTANCE = 110;
 const LOCK_DISTANCE = 70;
-const DISC_STYLE = {
+const CIRCLE_STYLE = {
   width: 48,
   height: 48,
   borderRadius: 24,
@@ -25,8 +25,8 @@ const LockHint = styled(Center)`
   background-color: ${colors.surface};
 `;
 
-export const GradientDisc = ({ icon }) => (
-  <Gradient name="brand" style={DISC_STYLE}>
+export const GradientIcon = ({ icon }) => (
+  <Gradient name="brand" style={CIRCLE_STYLE}>
     <Icon name={icon} color="onColor" />
   </Gradient>
 );
@@ -38,7 +38,7 @@ export function RecordButton({ recorder, isHeld, onStart }) {
   const sign = getDirectionSign();
   const offset = useSharedValue({ x: 0, y: 0 });
 
-  const hold = usePanGesture({
+  const holdGesture = usePanGesture({
     minDistance: 0,
     onBegin: () => scheduleOnRN(onStart, 'held'),
     onUpdate: ({ translationX, translationY }) => {
@@ -46,7 +46,7 @@ export function RecordButton({ recorder, isHeld, onStart }) {
       if (sign * translationX < -CANCEL_DISTANCE) scheduleOnRN(discardRecording);
       else if (translationY < -LOCK_DISTANCE) scheduleOnRN(lockRecording);
     },
-    // The system cancels a touch for an incoming call, which is no decision to send.
+    // A gesture that the system cancels, as for an incoming call, must not send the note.
     onDeactivate: ({ canceled }) => {
       if (canceled) scheduleOnRN(interruptHold);
     },
@@ -55,7 +55,7 @@ export function RecordButton({ recorder, isHeld, onStart }) {
       scheduleOnRN(releaseHold);
     },
   });
-  const followFinger = useAnimatedStyle(() => ({
+  const dragStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: isHeld ? offset.get().x : 0 },
       { translateY: isHeld ? offset.get().y : 0 },
@@ -71,15 +71,15 @@ export function RecordButton({ recorder, isHeld, onStart }) {
           <Icon name="chevron-up" size={16} color="inactive" />
         </LockHint>
       )}
-      <GestureDetector gesture={hold}>
+      <GestureDetector gesture={holdGesture}>
         <Animated.View
           {...getActivatableProps({
             label: t('voice.record'),
             onActivate: () => onStart('locked'),
           })}
-          style={followFinger}
+          style={dragStyle}
         >
-          <GradientDisc icon="mic" />
+          <GradientIcon icon="mic" />
         </Animated.View>
       </GestureDetector>
     </Center>

@@ -8,7 +8,7 @@ import { Waveform } from './Waveform';
 
 const LIVE_BAR_COUNT = 20;
 
-const Meter = styled(Row)`
+const LevelMeter = styled(Row)`
   flex: 1;
   min-height: 48px;
   padding: 0 ${spacing.md}px;
@@ -32,7 +32,7 @@ export function RecordingBar({ recorder }) {
           onPress={recorder.discardRecording}
         />
       )}
-      <Meter>
+      <LevelMeter>
         <Icon name="ellipse" size={12} color="rose" />
         <Text role="timer" weight="bold" color="deepRose" style={{ flexShrink: 0 }}>
           {formatDuration(elapsedMs)}
@@ -48,7 +48,7 @@ export function RecordingBar({ recorder }) {
             </Text>
           </>
         )}
-      </Meter>
+      </LevelMeter>
     </>
   );
 }

@@ -39,18 +39,18 @@ export function VoiceControls({ message, isOnColor, children }) {
   const durationMs = message.durationSec * SECOND_MS;
   const color = isOnColor ? 'onColor' : 'deepRose';
 
-  const seekTo = targetMs =>
+  const seekToPosition = targetMs =>
     voicePlayer.seekNote(message, Math.min(durationMs, Math.max(0, targetMs)));
   const seekToTouch = ({ x }) =>
-    seekTo((I18nManager.isRTL ? 1 - x / width : x / width) * durationMs);
-  const scrub = useScrubGesture({ onStart: seekToTouch, onMove: seekToTouch });
+    seekToPosition((I18nManager.isRTL ? 1 - x / width : x / width) * durationMs);
+  const scrubGesture = useScrubGesture({ onStart: seekToTouch, onMove: seekToTouch });
   const seekProps = getAdjustableProps({
     label: t('voice.note'),
     min: 0,
     max: message.durationSec,
     value: Math.floor(positionMs / SECOND_MS),
     valueText: formatDuration(positionMs),
-    onStep: step => seekTo(positionMs + step * SEEK_STEP_MS),
+    onStep: step => seekToPosition(positionMs + step * SEEK_STEP_MS),
   });
 
   return (
@@ -68,7 +68,7 @@ export function VoiceControls({ message, isOnColor, children }) {
           onPress={status === 'playing' ? voicePlayer.pauseNote : play.run}
         />
       )}
-      <GestureDetector gesture={scrub}>
+      <GestureDetector gesture={scrubGesture}>
         <Flex
           collapsable={false}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
@@ -78,7 +78,7 @@ export function VoiceControls({ message, isOnColor, children }) {
             bars={message.waveform?.length ? message.waveform : FLAT_WAVEFORM}
             progress={positionMs / durationMs}
             color={color}
-            restColor={isOnColor ? 'softRose' : 'inactive'}
+            remainingColor={isOnColor ? 'softRose' : 'inactive'}
           />
         </Flex>
       </GestureDetector>

@@ -6,16 +6,16 @@ import { colors, TOUCH_TARGET } from '../../../theme';
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 28;
 
-const Bars = styled.View`
+const BarRow = styled.View`
   flex-direction: row;
   align-items: center;
   justify-content: space-between;
   height: ${TOUCH_TARGET}px;
 `;
 
-/** The first `progress` of the bars take `color`, and the rest `restColor`. */
-export const Waveform = ({ bars, progress = 1, color, restColor }) => (
-  <Bars>
+/** The first `progress` of the bars take `color`, and the rest `remainingColor`. */
+export const Waveform = ({ bars, progress = 1, color, remainingColor }) => (
+  <BarRow>
     {bars.map((bar, index) => (
       <View
         key={index}
@@ -23,9 +23,9 @@ export const Waveform = ({ bars, progress = 1, color, restColor }) => (
           width: `${60 / bars.length}%`,
           height: Math.max(MIN_BAR_HEIGHT, (bar / LIMITS.waveformPeak) * MAX_BAR_HEIGHT),
           borderRadius: 2,
-          backgroundColor: colors[index < progress * bars.length ? color : restColor],
+          backgroundColor: colors[index < progress * bars.length ? color : remainingColor],
         }}
       />
     ))}
-  </Bars>
+  </BarRow>
 );

@@ -15,7 +15,7 @@ import { createScopeSync } from './scopeSync';
  */
 export async function createChats({ account, api, connection, uploads, files, cache, local }) {
   const events = mitt();
-  const onIncoming = arrival => events.emit('incoming', arrival);
+  const onIncoming = payload => events.emit('incoming', payload);
   const listScopes = ({ profiles, wards }) => [
     ...profiles.filter(profile => !profile.isTakenDown).map(profile => profile.id),
     ...(wards.length > 0 ? [WALI_SCOPE] : []),
@@ -48,7 +48,7 @@ export async function createChats({ account, api, connection, uploads, files, ca
     store.setState(({ [scope]: removed, ...remaining }) => remaining, true);
   }
 
-  /** A former ward's chats go at once, even if the server cannot be asked. */
+  /** Removes a former ward's chats immediately, even while offline. */
   function setWards(wards) {
     const previousIds = wardIds;
     wardIds = wards.map(ward => ward.profileId);
@@ -60,7 +60,7 @@ export async function createChats({ account, api, connection, uploads, files, ca
     if (connection.isReady()) syncsByScope.get(WALI_SCOPE)?.catchUp();
   }
 
-  /** Follows the account's profiles and wards as they come and go. */
+  /** Adds and removes scopes to match the profiles and wards of `currentAccount`. */
   function setAccount(currentAccount) {
     const scopes = listScopes(currentAccount);
     [...syncsByScope.keys()].filter(scope => !scopes.includes(scope)).forEach(removeScope);
@@ -90,7 +90,7 @@ export async function createChats({ account, api, connection, uploads, files, ca
     getSync: scope => syncsByScope.get(scope),
     stop() {
       stopPersisting();
-      for (const part of [media, drafts, outbox, ...syncsByScope.values()]) part.stop();
+      for (const service of [media, drafts, outbox, ...syncsByScope.values()]) service.stop();
     },
   };
 }

@@ -107,9 +107,9 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
   async function applyMessage(message) {
     const chat = getState().chats[message.chatId];
     if (!chat) return;
-    const step = message.sequence - chat.lastMessage.sequence;
-    if (step === 1) updateState(advanceChat, message, readerId);
-    else if (step > 1) await fetchChat(chat.id);
+    const sequenceDelta = message.sequence - chat.lastMessage.sequence;
+    if (sequenceDelta === 1) updateState(advanceChat, message, readerId);
+    else if (sequenceDelta > 1) await fetchChat(chat.id);
   }
 
   async function receiveMessage(message) {

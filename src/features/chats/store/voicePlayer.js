@@ -12,14 +12,14 @@ export function createVoicePlayer({ player, getMediaUri }) {
   const hasStatus = (note, status) => isCurrent(note) && store.getState().status === status;
   const isActive = note => hasStatus(note, 'loading') || hasStatus(note, 'playing');
 
-  async function stopWith(state) {
+  async function stopPlayer(state) {
     store.setState(state);
     await player.stopPlayback().catch(ignoreError);
   }
 
   async function playNote(note) {
     const positionMs = isCurrent(note) ? store.getState().positionMs : 0;
-    await stopWith({ noteId: getMessageKey(note), status: 'loading', positionMs });
+    await stopPlayer({ noteId: getMessageKey(note), status: 'loading', positionMs });
     try {
       const uri = await getMediaUri(note);
       if (!hasStatus(note, 'loading')) return;
@@ -41,12 +41,12 @@ export function createVoicePlayer({ player, getMediaUri }) {
   return {
     store,
     playNote,
-    pauseNote: () => stopWith({ status: 'paused' }),
-    stopPlayback: () => stopWith(IDLE),
+    pauseNote: () => stopPlayer({ status: 'paused' }),
+    stopPlayback: () => stopPlayer(IDLE),
 
     async seekNote(note, positionMs) {
       if (!isActive(note)) {
-        await stopWith({ noteId: getMessageKey(note), status: 'paused', positionMs });
+        await stopPlayer({ noteId: getMessageKey(note), status: 'paused', positionMs });
         return;
       }
       store.setState({ positionMs });

@@ -55,7 +55,7 @@ export function createVoiceRecorder({
 
   async function startMicrophone(phase) {
     if (!hasPhase('idle')) return;
-    // The system prompt takes the finger off the button, so this press only asks.
+    // The system prompt cancels the gesture, so this press only requests the permission.
     if ((await permissions.checkPermission('microphone')) !== 'granted') {
       if ((await permissions.requestPermission('microphone')) !== 'granted') onDenied();
       return;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ChipGroup, ListRow, OptionSheet, useChoiceOptions } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { useActiveProfile } from '../../session';
-import { Well } from './RangeFilters';
+import { FilterPanel } from './RangeFilters';
 
 /** The options describe the people being searched for, who are of the other gender. */
 function useFilterOptions(field) {
@@ -35,7 +35,7 @@ export function SearchableFilter({ name, field = name, filters, onChange }) {
     .map(option => option.label);
 
   return (
-    <Well>
+    <FilterPanel>
       <ListRow
         label={label}
         description={formatList(selectedLabels) || t('filters.any')}
@@ -50,6 +50,6 @@ export function SearchableFilter({ name, field = name, filters, onChange }) {
           onClose={() => setIsOpen(false)}
         />
       )}
-    </Well>
+    </FilterPanel>
   );
 }

@@ -6,7 +6,7 @@ import { ProfileSwitchButton } from '../../family';
 import { useAccount, useActiveProfile } from '../../session';
 import { countActiveFilters, toDistance } from '../activeFilters';
 
-const Bar = styled(Row)`
+const HeaderRow = styled(Row)`
   padding: ${spacing.sm}px ${spacing.md}px ${spacing.xs}px;
 `;
 
@@ -23,7 +23,7 @@ export function DiscoverHeader({ filters, onOpenFilters }) {
     : t('discover.anywhere', { city: city.name });
 
   return (
-    <Bar>
+    <HeaderRow>
       <ProfileSwitchButton />
       <Flex>
         <Heading variant="heading" align="center">
@@ -44,6 +44,6 @@ export function DiscoverHeader({ filters, onOpenFilters }) {
       >
         <CountBadge isCorner count={count} />
       </IconButton>
-    </Bar>
+    </HeaderRow>
   );
 }

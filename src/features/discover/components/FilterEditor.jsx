@@ -6,7 +6,7 @@ import { useLocale } from '../../../hooks';
 import { useActiveProfile } from '../../session';
 import { ChipFilter, SearchableFilter } from './ChoiceFilters';
 import { PaidFilters } from './PaidFilters';
-import { AgeFilter, DistanceFilter, Well } from './RangeFilters';
+import { AgeFilter, DistanceFilter, FilterPanel } from './RangeFilters';
 
 const hasMoreFilters = ({
   prayers,
@@ -27,13 +27,13 @@ function MoreFilters(editor) {
       <ChipFilter name="createdBy" {...editor} />
       <Column>
         <SearchableFilter name="languages" {...editor} />
-        <Well>
+        <FilterPanel>
           <SwitchRow
             label={t('filters.relocateOnly')}
             isOn={editor.filters.relocateOnly}
             onChange={relocateOnly => editor.onChange({ relocateOnly })}
           />
-        </Well>
+        </FilterPanel>
       </Column>
     </>
   );

@@ -7,9 +7,9 @@ import { UpgradeSheet } from '../../premium';
 import { useAccount } from '../../session';
 import { countActiveFilters } from '../activeFilters';
 import { SearchableFilter } from './ChoiceFilters';
-import { Well } from './RangeFilters';
+import { FilterPanel } from './RangeFilters';
 
-const LockedWell = styled(Well)`
+const LockedFilterPanel = styled(FilterPanel)`
   border-width: 1px;
   border-color: ${colors.paidBorder};
   background-color: ${colors.paidTint};
@@ -29,13 +29,13 @@ export function PaidFilters({ filters, onChange }) {
           filters={filters}
           onChange={onChange}
         />
-        <Well>
+        <FilterPanel>
           <SwitchRow
             label={t('filters.verifiedOnly')}
             isOn={filters.verifiedOnly}
             onChange={verifiedOnly => onChange({ verifiedOnly })}
           />
-        </Well>
+        </FilterPanel>
       </Column>
     );
   }
@@ -44,14 +44,14 @@ export function PaidFilters({ filters, onChange }) {
   return (
     <Column>
       {[t('fields.ethnicity'), t('filters.verifiedOnly')].map(label => (
-        <LockedWell key={label}>
+        <LockedFilterPanel key={label}>
           <ListRow
             icon={<Icon name="lock-closed" size={18} color="paid" />}
             label={label}
             accessory={<Tag tone="paidSolid" label={t('premium.badge')} />}
             onPress={() => setIsUpgrading(true)}
           />
-        </LockedWell>
+        </LockedFilterPanel>
       ))}
       {hasLapsedFilters && <Notice tone="paid" message={t('filters.lapsed')} />}
       {isUpgrading && (

@@ -14,7 +14,7 @@ const CaptionRow = styled(Wrap)`
   justify-content: space-between;
 `;
 
-export const Well = styled.View`
+export const FilterPanel = styled.View`
   padding: 0 14px;
   border-radius: ${radii.control}px;
   background-color: ${colors.page};
@@ -78,13 +78,13 @@ export function DistanceFilter({ filters: { maxKm }, onChange }) {
           onChange={index => onChange({ maxKm: stepsKm[index] })}
         />
       </View>
-      <Well>
+      <FilterPanel>
         <SwitchRow
           label={t('filters.anywhere')}
           isOn={isAnywhere}
           onChange={isOn => onChange({ maxKm: isOn ? null : stepsKm[stepIndex] })}
         />
-      </Well>
+      </FilterPanel>
       {RadiusMap && !isAnywhere && (
         <RadiusMap
           center={position}

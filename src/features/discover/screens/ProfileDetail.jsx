@@ -23,12 +23,12 @@ export function ProfileDetail({ navigation, route }) {
     ...(isRevealed && { params: { chatId }, gcTime: 0 }),
   });
   const member = query.data ?? findCachedCard(queryClient, { profilePath: profile.path, memberId });
-  const isGone = query.error?.code === 'profile_unavailable';
+  const isUnavailable = query.error?.code === 'profile_unavailable';
 
   // No event announces a pause, and a removal can be missed while offline.
   useEffect(() => {
-    if (isGone) removeCards(queryClient, [memberId]);
-  }, [isGone, queryClient, memberId]);
+    if (isUnavailable) removeCards(queryClient, [memberId]);
+  }, [isUnavailable, queryClient, memberId]);
 
   useEffect(() => {
     api.post(`${path}/visit`).catch(ignoreError);
@@ -41,7 +41,7 @@ export function ProfileDetail({ navigation, route }) {
         viewer={profile}
         card={member}
         footer={member && 'interestStatus' in member && <InterestAction member={member} />}
-        goneAction={<BrowseButton />}
+        unavailableAction={<BrowseButton />}
         onOpenMenu={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && member && (

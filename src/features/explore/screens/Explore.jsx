@@ -8,7 +8,7 @@ import {
   Heading,
   IconButton,
   Screen,
-  Segments,
+  SegmentedControl,
   TabHeader,
   Text,
 } from '../../../components';
@@ -19,7 +19,7 @@ import { useAccount, useActiveProfile } from '../../session';
 import { EntryGrid } from '../components/EntryGrid';
 import { useExploreList } from '../useExploreList';
 
-const Offer = styled(Card)`
+const UpgradeCard = styled(Card)`
   margin: -${spacing.lg}px ${spacing.md}px 12px;
 `;
 
@@ -37,9 +37,9 @@ export function Explore({ navigation }) {
   }));
   const count = counts?.[listName].totalCount;
   // Received interests are free to read, on their own tab.
-  const isFreeElsewhere = listName === 'interests';
+  const isInterestList = listName === 'interests';
   const unlockList = () =>
-    isFreeElsewhere
+    isInterestList
       ? navigation.navigate('Interests', { direction: 'received' })
       : navigation.navigate('Premium');
 
@@ -53,20 +53,20 @@ export function Explore({ navigation }) {
         />
         <ProfileSwitchButton />
       </TabHeader>
-      <Segments options={segments} value={listName} onChange={setListName} />
+      <SegmentedControl options={segments} value={listName} onChange={setListName} />
       <EntryGrid key={listName} listName={listName} list={list} onPressTeaser={unlockList} />
       {!isPremium && count > 0 && (
-        <Offer>
+        <UpgradeCard>
           <Center $gap={2}>
             <Heading variant="subheading" align="center">
               {t(`explore.counts.${listName}`, { count })}
             </Heading>
             <Text variant="small" color="textSecondary" align="center">
-              {isFreeElsewhere ? t('explore.interestsAreFree') : t('explore.offer')}
+              {isInterestList ? t('explore.interestsAreFree') : t('explore.offer')}
             </Text>
           </Center>
           <Button isCompact variant="gradient" label={t('explore.seeWho')} onPress={unlockList} />
-        </Offer>
+        </UpgradeCard>
       )}
     </Screen>
   );

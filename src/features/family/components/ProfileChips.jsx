@@ -7,7 +7,7 @@ export function ProfileChips() {
   const { profiles, canAddProfile, addProfile, switchProfile } = useProfileSwitch();
   return (
     <Wrap>
-      {profiles.map(({ id, firstName, photo, isActive, newsCount }) => (
+      {profiles.map(({ id, firstName, photo, isActive, unreadCount }) => (
         <Chip
           key={id}
           role="radio"
@@ -18,7 +18,7 @@ export function ProfileChips() {
           style={{ paddingStart: 6 }}
           onPress={() => switchProfile(id)}
         >
-          {!isActive && <CountBadge count={newsCount} />}
+          {!isActive && <CountBadge count={unreadCount} />}
         </Chip>
       ))}
       {canAddProfile && (

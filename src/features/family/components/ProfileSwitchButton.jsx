@@ -19,12 +19,12 @@ export function ProfileSwitchButton() {
   const { t } = useLocale();
   const { profiles, canAddProfile, addProfile, switchProfile } = useProfileSwitch();
   const [isOpen, setIsOpen] = useState(false);
-  const otherNewsCount = profiles.reduce(
-    (sum, profile) => sum + (profile.isActive ? 0 : profile.newsCount),
+  const otherUnreadCount = profiles.reduce(
+    (sum, profile) => sum + (profile.isActive ? 0 : profile.unreadCount),
     0,
   );
 
-  const closeAnd = action => () => {
+  const createClosingHandler = action => () => {
     setIsOpen(false);
     action();
   };
@@ -34,7 +34,7 @@ export function ProfileSwitchButton() {
       variant="soft"
       icon="add"
       label={t('family.addProfile')}
-      onPress={closeAnd(addProfile)}
+      onPress={createClosingHandler(addProfile)}
     />
   ) : (
     <Notice tone="neutral" message={t('errors.profile_limit')} />
@@ -44,7 +44,7 @@ export function ProfileSwitchButton() {
     <>
       <Touchable aria-label={t('family.switch')} onPress={() => setIsOpen(true)}>
         <Avatar photo={profiles.find(profile => profile.isActive).photo} size={48} />
-        <CountBadge isCorner count={otherNewsCount} />
+        <CountBadge isCorner count={otherUnreadCount} />
       </Touchable>
       {isOpen && (
         <Sheet title={t('family.switch')} footer={footer} onClose={() => setIsOpen(false)}>
@@ -59,11 +59,11 @@ export function ProfileSwitchButton() {
                 description={describeRelation(t, profile)}
                 accessory={
                   <Row>
-                    <CountBadge count={profile.newsCount} />
+                    <CountBadge count={profile.unreadCount} />
                     {profile.isActive && <Icon name="checkmark-circle" size={24} color="rose" />}
                   </Row>
                 }
-                onPress={closeAnd(() => switchProfile(profile.id))}
+                onPress={createClosingHandler(() => switchProfile(profile.id))}
               />
             ))}
           </View>

@@ -4,7 +4,7 @@ import { Button, ConfirmSheet, Wrap } from '../../../components';
 import { useAction, useLocale } from '../../../hooks';
 import { useInterestRequests } from '../useInterestRequests';
 
-const HalfButton = styled(Button)`
+const HalfWidthButton = styled(Button)`
   flex-grow: 1;
   min-width: 45%;
 `;
@@ -17,13 +17,13 @@ export function AnswerButtons({ interestId, member }) {
 
   return (
     <Wrap $gap={12}>
-      <HalfButton
+      <HalfWidthButton
         isCompact
         variant="soft"
         label={t('interests.decline')}
         onPress={() => setIsDeclining(true)}
       />
-      <HalfButton
+      <HalfWidthButton
         isCompact
         label={t('interests.accept')}
         isLoading={accept.isPending}

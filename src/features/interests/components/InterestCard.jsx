@@ -25,7 +25,7 @@ const Frame = styled(Card)`
   margin-bottom: 14px;
 `;
 
-const Sender = styled(Touchable)`
+const MemberButton = styled(Touchable)`
   flex: 1;
   flex-direction: row;
   align-items: center;
@@ -60,7 +60,7 @@ export function InterestCard({ interest, direction }) {
   return (
     <Frame>
       <Row $gap={0}>
-        <Sender onPress={() => navigation.navigate('ProfileDetail', { memberId: member.id })}>
+        <MemberButton onPress={() => navigation.navigate('ProfileDetail', { memberId: member.id })}>
           <Avatar photo={member.photo} size={58} />
           <Flex>
             <MemberName member={member} />
@@ -69,7 +69,7 @@ export function InterestCard({ interest, direction }) {
             </Text>
             <CreatorLine member={member} />
           </Flex>
-        </Sender>
+        </MemberButton>
         <IconButton
           variant="plain"
           size={44}

@@ -15,7 +15,7 @@ import { useLocale, useSchemaForm } from '../../../hooks';
 import { UpgradeSheet } from '../../premium';
 import { useActiveProfile } from '../../session';
 import { listOpeners } from '../openers';
-import { useAllowanceText } from '../useAllowance';
+import { useAllowanceText } from '../useAllowanceText';
 import { useInterestRequests } from '../useInterestRequests';
 
 /** `onClose` receives the text that was typed and not sent. */

@@ -33,7 +33,7 @@ const Portrait = styled(Photo)`
   border-radius: ${radii.card}px;
 `;
 
-const Seal = styled(Center)`
+const LogoBadge = styled(Center)`
   width: 68px;
   height: 68px;
   margin-top: -40px;
@@ -49,7 +49,7 @@ function TiltedPortrait({ photo, side }) {
   useEffect(() => {
     progress.set(withSpring(1, { duration: 700, dampingRatio: 0.6 }));
   }, [progress]);
-  const entrance = useAnimatedStyle(() => ({
+  const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [
       { translateX: sign * (100 - 112 * progress.get()) },
@@ -59,7 +59,7 @@ function TiltedPortrait({ photo, side }) {
   }));
 
   return (
-    <Animated.View style={entrance}>
+    <Animated.View style={entranceStyle}>
       <Portrait photo={photo} style={[shadows.raised, { width: width * 0.4 }]} />
     </Animated.View>
   );
@@ -77,9 +77,9 @@ export function InterestAccepted({ navigation, route }) {
           <TiltedPortrait photo={profile.photo} side={-1} />
           <TiltedPortrait photo={member.photo} side={1} />
         </Row>
-        <Seal style={shadows.rose}>
+        <LogoBadge style={shadows.rose}>
           <Mark size={38} color="deepRose" />
-        </Seal>
+        </LogoBadge>
         <Heading variant="display" color="deepRose" align="center">
           {t('interests.acceptedTitle')}
         </Heading>

@@ -1,10 +1,10 @@
-import { EmptyState, PagedList, Screen, Segments, TabHeader } from '../../../components';
+import { EmptyState, PagedList, Screen, SegmentedControl, TabHeader } from '../../../components';
 import { useApiList, useLocale } from '../../../hooks';
 import { ProfileSwitchButton } from '../../family';
 import { BrowseButton } from '../../members';
 import { useActiveProfile } from '../../session';
 import { InterestCard } from '../components/InterestCard';
-import { useAllowanceText } from '../useAllowance';
+import { useAllowanceText } from '../useAllowanceText';
 
 export function Interests({ navigation, route }) {
   const { t } = useLocale();
@@ -32,7 +32,7 @@ export function Interests({ navigation, route }) {
       <TabHeader title={t('tabs.Interests')} subtitle={allowanceText ?? ' '}>
         <ProfileSwitchButton />
       </TabHeader>
-      <Segments
+      <SegmentedControl
         options={segments}
         value={direction}
         onChange={value => navigation.setParams({ direction: value })}

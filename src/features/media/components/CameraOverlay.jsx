@@ -1,7 +1,14 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
-import { Fill, FullScreenOverlay, IconButton, Row, Text, Touchable } from '../../../components';
+import {
+  AbsoluteFill,
+  FullScreenOverlay,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useAction, useLocale, usePlatform } from '../../../hooks';
 import { colors, radii } from '../../../theme';
 
@@ -11,7 +18,7 @@ const Controls = styled(Row)`
   justify-content: space-evenly;
 `;
 
-const Shutter = styled(Touchable)`
+const ShutterButton = styled(Touchable)`
   width: 76px;
   height: 76px;
   border-width: 6px;
@@ -32,7 +39,7 @@ export function CameraOverlay({ title, isSelfie, onCapture, onClose, children })
   const controls = (
     <Controls>
       {!isSelfie && <View style={{ width: SIDE_BUTTON_SIZE }} />}
-      <Shutter
+      <ShutterButton
         aria-label={t('camera.capture')}
         disabled={status !== 'ready' || capture.isPending}
         onPress={capture.run}
@@ -61,11 +68,11 @@ export function CameraOverlay({ title, isSelfie, onCapture, onClose, children })
       />
       {children}
       {status === 'failed' && (
-        <Fill>
+        <AbsoluteFill>
           <Text role="alert" color="onColor" align="center">
             {t('camera.unavailable')}
           </Text>
-        </Fill>
+        </AbsoluteFill>
       )}
     </FullScreenOverlay>
   );

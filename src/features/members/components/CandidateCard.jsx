@@ -12,7 +12,7 @@ const FACE_HEIGHT_PER_WINDOW_WIDTH = 0.66;
 const LIKE_POSITION = { position: 'absolute', end: spacing.md, bottom: 84 };
 const FADE_STYLE = { gap: 6, padding: 18, paddingTop: 56 };
 
-const Face = styled(Photo)`
+const CardPhoto = styled(Photo)`
   border-radius: ${radii.card}px;
 `;
 
@@ -34,8 +34,8 @@ const Details = styled(Column)`
 export function CandidateCard({ member, onPress }) {
   const { t, formatChoice, formatDistance, formatFacts } = useLocale();
   const { width } = useWindowDimensions();
-  const face = (
-    <Face photo={member.photo} style={{ minHeight: width * HEIGHT_PER_WINDOW_WIDTH }}>
+  const content = (
+    <CardPhoto photo={member.photo} style={{ minHeight: width * HEIGHT_PER_WINDOW_WIDTH }}>
       <Tags style={{ minHeight: width * FACE_HEIGHT_PER_WINDOW_WIDTH }}>
         {member.distance && (
           <Tag
@@ -75,13 +75,13 @@ export function CandidateCard({ member, onPress }) {
         </Details>
         <CreatorLine hasIcon variant="small" color="onColor" member={member} />
       </Gradient>
-    </Face>
+    </CardPhoto>
   );
 
-  if (!onPress) return face;
+  if (!onPress) return content;
   return (
     <View testID="candidate-card" style={{ marginBottom: spacing.md }}>
-      <Touchable onPress={onPress}>{face}</Touchable>
+      <Touchable onPress={onPress}>{content}</Touchable>
       <LikeButton member={member} style={LIKE_POSITION} />
     </View>
   );

@@ -13,7 +13,7 @@ export function LikeButton({ member, size = 50, style }) {
   const { t } = useLocale();
   const setLike = useAction(useSetLike());
   const scale = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function toggleLike() {
     scale.set(withSequence(withSpring(1.18, { ...SPRING, duration: 90 }), withSpring(1, SPRING)));
@@ -22,7 +22,7 @@ export function LikeButton({ member, size = 50, style }) {
 
   const values = { name: member.firstName };
   return (
-    <Animated.View style={[style, pulse]}>
+    <Animated.View style={[style, scaleStyle]}>
       <IconButton
         variant="raised"
         size={size}

@@ -21,12 +21,12 @@ import {
 import { useLocale } from '../../../hooks';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { compareProfiles } from '../compareProfiles';
-import { InCommon } from './InCommon';
+import { ProfileComparison } from './ProfileComparison';
 import { LikeButton } from './LikeButton';
 import { CreatorLine } from './MemberLines';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ProfileFacts } from './ProfileFacts';
-import { HEADER_HEIGHT, NameBar } from './NameBar';
+import { HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
 
 const LIKE_POSITION = { position: 'absolute', top: -30, end: 28 };
 const FOOTER_STYLE = [shadows.card, { backgroundColor: colors.surface }];
@@ -61,13 +61,13 @@ function Introduction({ member }) {
   );
 }
 
-function MissingProfile({ query: { error, refetch }, goneAction }) {
+function MissingProfile({ query: { error, refetch }, unavailableAction }) {
   const { t } = useLocale();
   if (!error) return <Skeleton height={300} count={2} />;
   if (error.code !== 'profile_unavailable') return <LoadError error={error} onRetry={refetch} />;
   return (
     <EmptyState icon="leaf-outline" title={t('member.goneTitle')} message={t('member.goneMessage')}>
-      {goneAction}
+      {unavailableAction}
     </EmptyState>
   );
 }
@@ -89,7 +89,7 @@ function Details({ query: { data: member, error, refetch }, viewer }) {
           message={t('member.supervised', { name: member.firstName })}
         />
       )}
-      {viewer && <InCommon viewer={viewer} member={member} comparison={comparison} />}
+      {viewer && <ProfileComparison viewer={viewer} member={member} comparison={comparison} />}
       <ProfileFacts member={member} sharedFields={comparison?.sharedFields} />
     </>
   );
@@ -97,9 +97,9 @@ function Details({ query: { data: member, error, refetch }, viewer }) {
 
 /**
  * The whole profile that `query` loads, starting from its `card` if there is one. With a `viewer`,
- * it can be liked and is compared to theirs. `goneAction` shows when the profile has gone.
+ * it can be liked and is compared to theirs. `unavailableAction` shows when the profile has gone.
  */
-export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMenu }) {
+export function ProfileView({ query, card, viewer, footer, unavailableAction, onOpenMenu }) {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isOverPhoto, setIsOverPhoto] = useState(true);
@@ -107,7 +107,7 @@ export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMen
   if (!member || query.error?.code === 'profile_unavailable') {
     return (
       <ScrollScreen>
-        <MissingProfile query={query} goneAction={goneAction} />
+        <MissingProfile query={query} unavailableAction={unavailableAction} />
       </ScrollScreen>
     );
   }
@@ -131,7 +131,7 @@ export function ProfileView({ query, card, viewer, footer, goneAction, onOpenMen
           <Details query={query} viewer={viewer} />
         </Panel>
       </ScrollView>
-      <NameBar member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
+      <ProfileHeader member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
       {footer && <Footer style={FOOTER_STYLE}>{footer}</Footer>}
     </Flex>
   );

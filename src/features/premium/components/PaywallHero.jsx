@@ -1,12 +1,21 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import styled from 'styled-components/native';
-import { BackButton, Center, Fill, Heading, Hero, Icon, Row, Text } from '../../../components';
+import {
+  BackButton,
+  Center,
+  AbsoluteFill,
+  Heading,
+  Hero,
+  Icon,
+  Row,
+  Text,
+} from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, TOUCH_TARGET } from '../../../theme';
 
-// In a shorter window the plans need the emblem's room.
-const MIN_HEIGHT_FOR_EMBLEM = 830;
+// A shorter window omits the illustration, so that the plans fit.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 830;
 const CENTER_ARCH_PATH = 'M78 84V46c0-21 19-28 32-42 13 14 32 21 32 42v38';
 const SIDE_ARCHES_PATH =
   'M36 84V62c0-13 11-17 18-26 7 9 18 13 18 26v22M148 84V62c0-13 11-17 18-26 7 9 18 13 18 26v22';
@@ -26,7 +35,7 @@ const Titles = styled(Center)`
   margin-end: ${TOUCH_TARGET}px;
 `;
 
-const Emblem = () => (
+const Illustration = () => (
   <View aria-hidden>
     <Svg width={220} height={92} viewBox="0 0 220 92">
       <G fill={colors.lantern} stroke={colors.lantern} strokeLinecap="round" strokeLinejoin="round">
@@ -39,9 +48,9 @@ const Emblem = () => (
         <Path key={transform} d={SPARKLE_PATH} transform={transform} fill={colors.lantern} />
       ))}
     </Svg>
-    <Fill style={{ top: 20 }}>
+    <AbsoluteFill style={{ top: 20 }}>
       <Icon name="diamond" size={34} color="lantern" />
-    </Fill>
+    </AbsoluteFill>
   </View>
 );
 
@@ -53,7 +62,7 @@ export function PaywallHero() {
       <Row $gap={0} style={{ alignItems: 'flex-start' }}>
         <BackButton variant="scrim" size={TOUCH_TARGET} />
         <Titles>
-          {height / fontScale >= MIN_HEIGHT_FOR_EMBLEM && <Emblem />}
+          {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration />}
           <Heading variant="heading" color="onColor" align="center">
             {t('premium.title')}
           </Heading>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState, Sheet } from '../../../components';
 import { useLocale } from '../../../hooks';
 
-/** What every lock opens: why it is there, and the way to the paywall. */
+/** Explains a Premium-only feature and links to the paywall. */
 export function UpgradeSheet({ title, message, onClose }) {
   const { t } = useLocale();
   const navigation = useNavigation();

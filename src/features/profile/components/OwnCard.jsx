@@ -17,7 +17,7 @@ import { describeRelation } from '../../family';
 import { CreatorLine, MemberName } from '../../members';
 import { getCompletion } from '../completion';
 
-const NextStep = styled(Touchable)`
+const NextStepButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
@@ -58,7 +58,7 @@ export function OwnCard({ profile }) {
         </Flex>
       </Row>
       {nextStep && (
-        <NextStep
+        <NextStepButton
           onPress={() =>
             navigation.navigate(nextStep === 'verification' ? 'Verification' : 'EditProfile')
           }
@@ -69,7 +69,7 @@ export function OwnCard({ profile }) {
           <Text variant="small" weight="bold" color="deepRose" align="right">
             {t(`profile.next.${nextStep}`)}
           </Text>
-        </NextStep>
+        </NextStepButton>
       )}
     </Card>
   );

@@ -28,12 +28,20 @@ export function ProfileRows({ title }) {
     verification,
     isConfirmed,
   } = useActiveProfile();
-  const linkTo = screenName => () => navigation.navigate(screenName);
+  const createScreenOpener = screenName => () => navigation.navigate(screenName);
 
   return (
     <ListSection title={title}>
-      <ListRow icon="create-outline" label={t('profile.edit')} onPress={linkTo('EditProfile')} />
-      <ListRow icon="eye-outline" label={t('profile.preview')} onPress={linkTo('ProfilePreview')} />
+      <ListRow
+        icon="create-outline"
+        label={t('profile.edit')}
+        onPress={createScreenOpener('EditProfile')}
+      />
+      <ListRow
+        icon="eye-outline"
+        label={t('profile.preview')}
+        onPress={createScreenOpener('ProfilePreview')}
+      />
       {gender === 'female' && (
         <VisibilitySwitch
           flag="photosBlurred"
@@ -46,27 +54,27 @@ export function ProfileRows({ title }) {
           icon="shield-checkmark-outline"
           label={t('wali.title')}
           value={formatList(waliNames)}
-          onPress={linkTo('WaliManagement')}
+          onPress={createScreenOpener('WaliManagement')}
         />
       )}
       <ListRow
         icon="scan-outline"
         label={t('verification.title')}
         value={t(`verification.status.${verification}`)}
-        onPress={linkTo('Verification')}
+        onPress={createScreenOpener('Verification')}
       />
       {context && !isConfirmed && (
         <ListRow
           icon="checkmark-done-outline"
           label={t('family.askToConfirm', { name, context })}
-          onPress={linkTo('Consent')}
+          onPress={createScreenOpener('Consent')}
         />
       )}
       {context && (
         <ListRow
           icon="swap-horizontal-outline"
           label={t('family.handOver', { name, context })}
-          onPress={linkTo('Handover')}
+          onPress={createScreenOpener('Handover')}
         />
       )}
     </ListSection>
@@ -80,14 +88,14 @@ export function VisibilityRows() {
   const profile = useActiveProfile();
   const sheet = useSheet();
 
-  const followPhone = useAction(async isOn => {
+  const setDeviceLocation = useAction(async isOn => {
     const position = isOn ? await readDevicePosition(platform) : null;
     if (isOn && !position) return sheet.open('permission');
     await api.put(`${profile.path}/position`, { position });
     return session.refreshAccount();
   });
-  const followsPhone = followPhone.isPending
-    ? followPhone.input
+  const usesDeviceLocation = setDeviceLocation.isPending
+    ? setDeviceLocation.input
     : profile.locationSource === 'device';
 
   return (
@@ -97,8 +105,8 @@ export function VisibilityRows() {
           icon="location-outline"
           label={t('profile.followPhone')}
           description={t('profile.followPhoneHint', { city: profile.city.name })}
-          isOn={followsPhone}
-          onChange={followPhone.run}
+          isOn={usesDeviceLocation}
+          onChange={setDeviceLocation.run}
         />
         <VisibilitySwitch
           flag="isPaused"

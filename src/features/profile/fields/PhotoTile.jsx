@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import {
   Center,
-  Fill,
+  AbsoluteFill,
   getActivatableProps,
   Icon,
   Photo,
@@ -25,7 +25,7 @@ const Caption = styled(Wrap)`
   margin: auto 6px 6px;
 `;
 
-const Veil = styled(Fill)`
+const UploadOverlay = styled(AbsoluteFill)`
   gap: 4px;
   border-radius: ${radii.button}px;
   background-color: ${colors.scrim};
@@ -38,7 +38,7 @@ const RemoveButton = styled(Center)`
   height: ${TOUCH_TARGET}px;
 `;
 
-const RemoveDisc = styled(Center)`
+const RemoveIconFrame = styled(Center)`
   width: 26px;
   height: 26px;
   border-radius: 13px;
@@ -58,23 +58,23 @@ function Upload({ file, onUploaded }) {
   useEffect(() => startUpload(), [startUpload]);
 
   return isError ? (
-    <Veil as={Touchable} onPress={startUpload}>
+    <UploadOverlay as={Touchable} onPress={startUpload}>
       <Icon name="refresh" size={26} color="onColor" />
       <Text variant="small" weight="bold" color="onColor" align="center">
         {t('common.retry')}
       </Text>
-    </Veil>
+    </UploadOverlay>
   ) : (
-    <Veil>
+    <UploadOverlay>
       <ActivityIndicator aria-hidden color={colors.onColor} />
       <Text variant="caption" color="onColor" align="center">
         {t('common.uploading', { percent: Math.round(progress * 100) })}
       </Text>
-    </Veil>
+    </UploadOverlay>
   );
 }
 
-/** An expired session erases the phone's files but keeps the draft, whose uploads then stand in. */
+/** Falls back to the uploaded copy, because session expiry deletes files but keeps the draft. */
 function useUnsavedPhotoUri({ file, key }) {
   const fileUri = useFileUri(file);
   const { data } = useApiQuery(`/media/${key}`, {
@@ -103,9 +103,9 @@ export function PhotoTile({ photo, label, isMain, onPress, onRemove, onUploaded 
           aria-label={`${t('photos.remove')}: ${label}`}
           onPress={onRemove}
         >
-          <RemoveDisc>
+          <RemoveIconFrame>
             <Icon name="close" size={17} color="text" />
-          </RemoveDisc>
+          </RemoveIconFrame>
         </RemoveButton>
       )}
     </View>

@@ -7,7 +7,7 @@ import { CACHE_PREFIX, createNamespace, LOCAL_PREFIX, removeKeys } from '../../.
 const isAccount = value =>
   [value?.profiles, value?.wards, value?.awaitedHandovers].every(Array.isArray);
 
-/** Holds the token and the latest answer of `GET /auth/me`. */
+/** Holds the token and the latest response to `GET /auth/me`. */
 export function createSession({ api, platform }) {
   const { tokenStore, storage, device, files, images } = platform;
   const cache = createNamespace(storage, CACHE_PREFIX);

@@ -9,10 +9,10 @@ export function WardRows() {
   const navigation = useNavigation();
   const { api, session } = useServices();
   const { wards, role } = useAccount();
-  const [leavingWard, setLeavingWard] = useState(null);
+  const [selectedWard, setSelectedWard] = useState(null);
 
   async function stepDown() {
-    await api.delete(`/wali/wards/${leavingWard.linkId}`);
+    await api.delete(`/wali/wards/${selectedWard.linkId}`);
     await session.refreshAccount();
   }
 
@@ -31,18 +31,18 @@ export function WardRows() {
             key={ward.linkId}
             icon="shield-outline"
             label={t('waliView.stepDownFor', { name: ward.firstName })}
-            onPress={() => setLeavingWard(ward)}
+            onPress={() => setSelectedWard(ward)}
           />
         ))}
       </ListSection>
-      {leavingWard && (
+      {selectedWard && (
         <ConfirmSheet
           isDanger
-          title={t('waliView.stepDownFor', { name: leavingWard.firstName })}
+          title={t('waliView.stepDownFor', { name: selectedWard.firstName })}
           message={t('waliView.stepDownMessage')}
           confirmLabel={t('waliView.stepDown')}
           onConfirm={stepDown}
-          onClose={() => setLeavingWard(null)}
+          onClose={() => setSelectedWard(null)}
         />
       )}
     </>

@@ -13,7 +13,7 @@ import {
   useOpenPage,
   usePreferenceAction,
 } from '../../session';
-import { LeavingRows } from '../components/LeavingRows';
+import { AccountActionRows } from '../components/AccountActionRows';
 import { PickerRow } from '../components/PickerRow';
 import { WardRows } from '../components/WardRows';
 import { useContactSupport } from '../useContactSupport';
@@ -27,7 +27,7 @@ export function Settings({ navigation }) {
   const units = useChoiceOptions('units');
   const openPage = useOpenPage();
   const contactSupport = useContactSupport();
-  const linkTo = screenName => () => navigation.navigate(screenName);
+  const createScreenOpener = screenName => () => navigation.navigate(screenName);
 
   return (
     <ScrollScreen title={t('settings.title')}>
@@ -57,21 +57,21 @@ export function Settings({ navigation }) {
         <ListRow
           icon="key-outline"
           label={t('settings.changePassword')}
-          onPress={linkTo('ChangePassword')}
+          onPress={createScreenOpener('ChangePassword')}
         />
         {profile && (
           <ListRow
             icon="diamond-outline"
             label={t('settings.purchases')}
             value={account.isPremium ? t('premium.badge') : t('premium.free')}
-            onPress={linkTo('Premium')}
+            onPress={createScreenOpener('Premium')}
           />
         )}
         {profile && (
           <ListRow
             icon="ban-outline"
             label={t('block.listTitle')}
-            onPress={linkTo('BlockedPeople')}
+            onPress={createScreenOpener('BlockedPeople')}
           />
         )}
       </ListSection>
@@ -88,7 +88,7 @@ export function Settings({ navigation }) {
         <ListRow
           icon="shield-half-outline"
           label={t('safety.title')}
-          onPress={linkTo('SafetyAdvice')}
+          onPress={createScreenOpener('SafetyAdvice')}
         />
         <ListRow
           role="link"
@@ -112,10 +112,10 @@ export function Settings({ navigation }) {
         <ListRow
           icon="information-circle-outline"
           label={t('credits.title')}
-          onPress={linkTo('Credits')}
+          onPress={createScreenOpener('Credits')}
         />
       </ListSection>
-      <LeavingRows />
+      <AccountActionRows />
     </ScrollScreen>
   );
 }

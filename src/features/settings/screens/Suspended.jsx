@@ -1,7 +1,7 @@
 import { Button, EmptyState, ScrollScreen, Tag, Center } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { useAccount } from '../../session';
-import { LeavingRows } from '../components/LeavingRows';
+import { AccountActionRows } from '../components/AccountActionRows';
 import { useContactSupport } from '../useContactSupport';
 
 export function Suspended() {
@@ -32,7 +32,7 @@ export function Suspended() {
           onPress={contactSupport}
         />
       </EmptyState>
-      <LeavingRows />
+      <AccountActionRows />
     </ScrollScreen>
   );
 }

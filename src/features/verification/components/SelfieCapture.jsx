@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { Button, ErrorBar, Fill } from '../../../components';
+import { Button, ErrorBar, AbsoluteFill } from '../../../components';
 import { useLocale, useServices } from '../../../hooks';
 import { colors, radii, spacing } from '../../../theme';
 import { CameraOverlay, PhotoReview } from '../../media';
@@ -15,7 +15,7 @@ const FaceGuide = styled.View`
   border-radius: ${radii.pill}px;
 `;
 
-const Corner = styled.View`
+const PoseHint = styled.View`
   position: absolute;
   margin: ${spacing.sm}px;
 `;
@@ -43,12 +43,12 @@ export function SelfieCapture({ pose, onPoseExpired, onClose }) {
   if (!selfie) {
     return (
       <CameraOverlay isSelfie title={title} onCapture={setSelfie} onClose={onClose}>
-        <Fill>
+        <AbsoluteFill>
           <FaceGuide />
-        </Fill>
-        <Corner>
+        </AbsoluteFill>
+        <PoseHint>
           <PoseDrawing pose={pose} size={84} />
-        </Corner>
+        </PoseHint>
       </CameraOverlay>
     );
   }

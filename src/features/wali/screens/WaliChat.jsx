@@ -9,7 +9,7 @@ import { ReportSheet } from '../../safety';
 import { useAccount } from '../../session';
 import { LargeText } from '../components/LargeText';
 
-const RuledFooter = styled(Footer)`
+const BorderedFooter = styled(Footer)`
   border-top-width: 1px;
   border-top-color: ${colors.hairline};
 `;
@@ -29,7 +29,7 @@ export function WaliChat({ navigation, route }) {
   }
 
   const renderFooter = () => (
-    <RuledFooter>
+    <BorderedFooter>
       <Text variant="caption" color="textSecondary" align="center">
         {t('chat.readOnly')}
       </Text>
@@ -39,7 +39,7 @@ export function WaliChat({ navigation, route }) {
         label={t('chat.end')}
         onPress={() => sheet.open('end')}
       />
-    </RuledFooter>
+    </BorderedFooter>
   );
 
   return (

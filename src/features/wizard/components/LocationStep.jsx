@@ -18,7 +18,7 @@ export function LocationActions({ form, subject: { context }, onNext }) {
   const platform = usePlatform();
   const city = form.getValues('city').name;
 
-  function continueWith(position) {
+  function submitPosition(position) {
     form.setValue('position', position);
     onNext();
   }
@@ -28,7 +28,7 @@ export function LocationActions({ form, subject: { context }, onNext }) {
     if (!position) {
       showBanner({ icon: 'location-outline', title: t('wizard.location.fallback', { city }) });
     }
-    continueWith(position);
+    submitPosition(position);
   });
 
   return (
@@ -43,7 +43,7 @@ export function LocationActions({ form, subject: { context }, onNext }) {
         variant="plain"
         isDisabled={locate.isPending}
         label={t('wizard.location.useCity', { context, city })}
-        onPress={() => continueWith(null)}
+        onPress={() => submitPosition(null)}
       />
     </>
   );

@@ -27,10 +27,10 @@ function ContinueAction({ form, stepName }) {
 
 export function Wizard({ navigation }) {
   const { t } = useLocale();
-  const { form, subject, stepName, stepNumber, stepCount, moveBy } = useWizard();
+  const { form, subject, stepName, stepNumber, stepCount, moveSteps } = useWizard();
   const { Content, Actions = ContinueAction } = STEPS[stepName];
   const isFirstStep = stepNumber === 1;
-  const goBack = isFirstStep ? navigation.goBack : () => moveBy(-1);
+  const goBack = isFirstStep ? navigation.goBack : () => moveSteps(-1);
   useBackButton(goBack, useIsFocused() && !isFirstStep);
   // The swipe gesture of iOS would close the whole wizard instead of going back one step.
   useEffect(
@@ -38,7 +38,7 @@ export function Wizard({ navigation }) {
     [isFirstStep, navigation],
   );
 
-  const stepProps = { form, control: form.control, subject, stepName, onNext: () => moveBy(1) };
+  const stepProps = { form, control: form.control, subject, stepName, onNext: () => moveSteps(1) };
   const values = stepName === 'gender' ? { context: form.getValues('createdFor') } : subject;
   const position = t('wizard.position', { number: stepNumber || stepCount, total: stepCount });
   // An account's first wizard has no screen behind it, so its first step leads to Settings.

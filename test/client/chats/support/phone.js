@@ -8,19 +8,19 @@ import { createCouple } from '../../../support/members.js';
 import { connectSocket } from '../../../support/socketClient.js';
 import { waitUntil } from '../../../support/waitUntil.js';
 import { createDisk } from './disk.js';
-import { createLink } from './link.js';
+import { createNetwork } from './network.js';
 
-async function startApp({ token, account, disk, link }) {
+async function startApp({ token, account, disk, network }) {
   const { storage, files } = disk;
   const cache = createNamespace(storage, CACHE_PREFIX);
   const local = createNamespace(storage, LOCAL_PREFIX);
   const api = createApi({
-    httpAdapter: link.httpAdapter,
+    httpAdapter: network.httpAdapter,
     getToken: () => token,
     onResponse() {},
     onRefusal() {},
   });
-  const connection = createConnection({ token, openSocket: link.openSocket });
+  const connection = createConnection({ token, openSocket: network.openSocket });
   const uploads = createUploads({ api, platform: { files } });
   const chats = await createChats({ account, api, connection, uploads, files, cache, local });
   connection.resume();
@@ -34,7 +34,7 @@ export async function startPhone(server, member, scope = member.profileId) {
     token: member.token,
     account: await member.get('/auth/me'),
     disk: createDisk(),
-    link: createLink(server.url),
+    network: createNetwork(server.url),
 
     getChat: chatId => phone.chats.store.getState()[scope]?.chats[chatId],
     getThread: chatId => phone.chats.store.getState()[scope]?.threads[chatId],
@@ -50,12 +50,12 @@ export async function startPhone(server, member, scope = member.profileId) {
     waitForEmptyOutbox: () => waitUntil(() => phone.getEntries().length === 0, 'an empty outbox'),
 
     async goOffline() {
-      phone.link.disconnect();
+      phone.network.disconnect();
       await waitUntil(() => !phone.connection.isReady(), 'the socket to close');
     },
 
     async goOnline() {
-      phone.link.isUp = true;
+      phone.network.isUp = true;
       phone.connection.resume();
       await waitUntil(() => phone.connection.isReady(), 'the socket to be ready');
     },

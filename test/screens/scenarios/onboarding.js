@@ -2,7 +2,7 @@ import { renderPortrait } from '../../../dev/seed/portraits.js';
 import { choosePhotos } from '../../support/browser/actions.js';
 import { createAccount, PASSWORD } from '../../support/members.js';
 
-export async function tourSignUp({ openApp }) {
+export async function captureSignUpScreens({ openApp }) {
   const app = await openApp();
   await app.captureScreen('welcome', app.findControl('button', 'settings.language'));
   await app.pressButton('settings.language');
@@ -44,7 +44,7 @@ async function answerBasics(app) {
   await app.pressButton('city.question', 'female');
   await app.fillField('city.search', 'Hyderabad');
   await app.captureScreen('city');
-  await app.pressPerson('Hyder');
+  await app.pressMember('Hyder');
   await app.pressButton('fields.ethnicity');
   await app.chooseOption('choices.ethnicity.indian', 'female');
   await app.pressButton('fields.languages');
@@ -53,7 +53,7 @@ async function answerBasics(app) {
   await app.pressExactButton('common.done');
 }
 
-export async function tourWizard({ server, t, openApp }) {
+export async function captureWizardScreens({ server, t, openApp }) {
   const app = await openApp(await createAccount(server));
   const { page } = app;
   async function finishStep(name) {

@@ -23,7 +23,7 @@ const Segment = styled(Touchable)`
 `;
 
 /** Tabs within a screen, for `{value, label, count}` options. */
-export function Segments({ options, value, onChange }) {
+export function SegmentedControl({ options, value, onChange }) {
   const { formatFacts, formatNumber } = useLocale();
   return (
     <Track role="tablist">

@@ -1,15 +1,15 @@
-export async function tourChats({ seedMembers, openAppAs }) {
+export async function captureChatScreens({ seedMembers, openAppAs }) {
   await seedMembers();
   const app = await openAppAs('amina');
   await app.openTab('Explore');
   await app.captureScreen('explore-paid');
   await app.openTab('Chats');
   await app.captureScreen('chats');
-  await app.pressPerson('Hamza');
+  await app.pressMember('Hamza');
   await app.captureScreen('chat-ended');
   await app.pressExactButton('common.back');
 
-  await app.pressPerson('Idris');
+  await app.pressMember('Idris');
   await app.captureScreen('chat');
   await app.pressButton('reveal.action');
   await app.captureScreen('reveal');
@@ -24,11 +24,11 @@ export async function tourChats({ seedMembers, openAppAs }) {
 
   const wali = await openAppAs('wali');
   await wali.captureScreen('wali-view', wali.findControl('heading', 'waliView.chatsOf'));
-  await wali.pressPerson('Bilal');
+  await wali.pressMember('Bilal');
   await wali.captureScreen('wali-thread');
   await wali.pressButton('chat.end');
   await wali.captureScreen('wali-end-chat');
   await wali.closeSheet();
-  await wali.pressPerson('Bilal');
+  await wali.pressMember('Bilal');
   await wali.captureScreen('wali-suitor');
 }

@@ -2,7 +2,7 @@ import { Card, Heading, Icon, Notice, Row, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
 
 /** `comparison` comes from `compareProfiles(viewer, member)`. */
-export function InCommon({ viewer, member, comparison }) {
+export function ProfileComparison({ viewer, member, comparison }) {
   const { t, formatChoice, formatFacts } = useLocale();
   const { sharedFields, sharedLanguages, differences } = comparison;
   const sharedText = formatFacts([

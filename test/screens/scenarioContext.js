@@ -43,10 +43,16 @@ async function waitUntilSettled(page) {
 }
 
 /**
- * What a tour needs to visit screens in any language. Controls are named by their catalog keys.
- * `inspectScreen(page, name)` is called on each state that the tour captures.
+ * What a scenario needs to visit screens in any language. Controls are named by their catalog keys.
+ * `inspectScreen(page, name)` is called on each state that the scenario captures.
  */
-export function createTourContext({ server, openPhone, language = 'en', viewport, inspectScreen }) {
+export function createScenarioContext({
+  server,
+  openPhone,
+  language = 'en',
+  viewport,
+  inspectScreen,
+}) {
   const { t, getPattern } = createLabelFinder(language);
 
   async function openApp(client, options) {
@@ -58,7 +64,7 @@ export function createTourContext({ server, openPhone, language = 'en', viewport
     });
     const findControl = (role, key, context) =>
       page.getByRole(role, { name: getPattern(key, context) });
-    const findPerson = firstName =>
+    const findMemberButton = firstName =>
       page.getByRole('button', { name: new RegExp(`(^| )${ISOLATE}${firstName}`) }).first();
 
     return {
@@ -70,7 +76,7 @@ export function createTourContext({ server, openPhone, language = 'en', viewport
           .getByRole('button', { name: t(key), exact: true })
           .last()
           .click(),
-      pressPerson: firstName => findPerson(firstName).click(),
+      pressMember: firstName => findMemberButton(firstName).click(),
       chooseOption: (key, context) => chooseOption(page, getPattern(key, context)),
       fillField: (key, text) => fillField(page, t(key), text),
       openTab: name => openTab(page, t(`tabs.${name}`)),

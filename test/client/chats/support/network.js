@@ -9,24 +9,24 @@ const sendRequest = getAdapter('http');
  * `message.send`: `beforeCommit` loses the frame, and `beforeAck` loses every answer to it.
  * `onResponse(config)` runs before a response is delivered, and can delay or fail it.
  */
-export function createLink(serverUrl) {
+export function createNetwork(serverUrl) {
   let latestWebSocket = null;
 
   function openSocket() {
-    const webSocket = new WebSocket(link.serverUrl.replace('http', 'ws') + SOCKET_PATH);
+    const webSocket = new WebSocket(network.serverUrl.replace('http', 'ws') + SOCKET_PATH);
     let lostAckId = null;
     const socket = {
       close: () => webSocket.terminate(),
       send(text) {
         const { id, event } = JSON.parse(text);
-        const fault = event === 'message.send' && link.faults.shift();
+        const fault = event === 'message.send' && network.faults.shift();
         if (fault === 'beforeAck') lostAckId = id;
         if (fault === 'beforeCommit') webSocket.terminate();
         else webSocket.send(text);
       },
     };
 
-    webSocket.on('open', () => (link.isUp ? socket.onopen?.() : webSocket.terminate()));
+    webSocket.on('open', () => (network.isUp ? socket.onopen?.() : webSocket.terminate()));
     webSocket.on('error', error => socket.onerror(error));
     webSocket.on('close', code => socket.onclose?.({ code }));
     webSocket.on('message', data => {
@@ -38,18 +38,18 @@ export function createLink(serverUrl) {
   }
 
   async function httpAdapter(config) {
-    if (!link.isUp) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const response = await sendRequest({ ...config, baseURL: link.serverUrl });
-    await link.onResponse?.(config);
+    if (!network.isUp) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    const response = await sendRequest({ ...config, baseURL: network.serverUrl });
+    await network.onResponse?.(config);
     return response;
   }
 
   function disconnect() {
-    link.isUp = false;
+    network.isUp = false;
     latestWebSocket.terminate();
   }
 
-  const link = {
+  const network = {
     serverUrl,
     isUp: true,
     faults: [],
@@ -58,5 +58,5 @@ export function createLink(serverUrl) {
     httpAdapter,
     disconnect,
   };
-  return link;
+  return network;
 }

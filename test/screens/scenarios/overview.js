@@ -1,7 +1,7 @@
 import { getCard } from '../../support/browser/actions.js';
 
-/** Three screens that show a language at a glance. The other tours visit them too. */
-export async function tourOverview({ openApp, seedMembers, openAppAs }) {
+/** Three screens for a quick review of a translation. The other scenarios visit them too. */
+export async function captureOverviewScreens({ openApp, seedMembers, openAppAs }) {
   const visitor = await openApp();
   await visitor.captureScreen('welcome', visitor.findControl('button', 'settings.language'));
 
@@ -9,6 +9,6 @@ export async function tourOverview({ openApp, seedMembers, openAppAs }) {
   const app = await openAppAs('idris');
   await app.captureScreen('discover', getCard(app.page, 'Maryam'));
   await app.openTab('Chats');
-  await app.pressPerson('Amina');
+  await app.pressMember('Amina');
   await app.captureScreen('chat');
 }

@@ -1,12 +1,12 @@
 import { getCard, getVisibleText } from '../../support/browser/actions.js';
 
-export async function tourDiscover({ t, seedMembers, openAppAs }) {
+export async function captureDiscoverScreens({ t, seedMembers, openAppAs }) {
   await seedMembers();
   const app = await openAppAs('idris');
   const { page } = app;
   await app.captureScreen('discover', getCard(page, 'Maryam'));
 
-  await app.pressPerson('Maryam');
+  await app.pressMember('Maryam');
   await app.captureScreen('profile', app.findControl('button', 'interests.send'));
   await app.pressButton('photos.view');
   await app.captureScreen('photo-viewer', page.getByRole('dialog'));
@@ -43,7 +43,7 @@ export async function tourDiscover({ t, seedMembers, openAppAs }) {
   await app.captureScreen('offline', app.findControl('button', 'common.retry'));
 }
 
-export async function tourInterests({ seedMembers, openAppAs }) {
+export async function captureInterestScreens({ seedMembers, openAppAs }) {
   await seedMembers();
   const app = await openAppAs('idris');
   await app.openTab('Explore');

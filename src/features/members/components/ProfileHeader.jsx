@@ -19,7 +19,7 @@ export const HEADER_HEIGHT = TOUCH_TARGET + 2 * spacing.sm;
 
 const UPWARD = { start: { x: 0.5, y: 1 }, end: { x: 0.5, y: 0 } };
 const LAYER_STYLE = [StyleSheet.absoluteFill, { pointerEvents: 'none' }];
-const SHADE_STYLE = [LAYER_STYLE, { opacity: 0.45 }];
+const SCRIM_STYLE = [LAYER_STYLE, { opacity: 0.45 }];
 const SURFACE_STYLE = [LAYER_STYLE, shadows.card, { backgroundColor: colors.surface }];
 
 const Frame = styled.View`
@@ -38,18 +38,20 @@ const Controls = styled(Row)`
 `;
 
 /** Floats over the photo, and becomes a bar with the name once the photo has scrolled away. */
-export function NameBar({ member, isOverPhoto, onOpenMenu }) {
+export function ProfileHeader({ member, isOverPhoto, onOpenMenu }) {
   const { t, formatName } = useLocale();
   const insets = useSafeAreaInsets();
-  const fade = useAnimatedStyle(() => ({ opacity: withSpring(isOverPhoto ? 0 : 1, SPRING) }));
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: withSpring(isOverPhoto ? 0 : 1, SPRING),
+  }));
   const buttonProps = { variant: isOverPhoto ? 'scrim' : 'plain', size: TOUCH_TARGET };
 
   return (
     <Frame style={{ paddingTop: insets.top }}>
       {isOverPhoto && <LightStatusBar />}
       {/* Keeps the status bar legible on a pale photo. */}
-      <Gradient name="photoFade" {...UPWARD} locations={[0, 0.7, 1]} style={SHADE_STYLE} />
-      <Animated.View style={[SURFACE_STYLE, fade]} />
+      <Gradient name="photoFade" {...UPWARD} locations={[0, 0.7, 1]} style={SCRIM_STYLE} />
+      <Animated.View style={[SURFACE_STYLE, opacityStyle]} />
       <OfflineBar />
       <Controls>
         <BackButton {...buttonProps} />

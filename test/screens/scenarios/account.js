@@ -16,7 +16,7 @@ async function captureLinkedScreens(app, keysByName) {
   }
 }
 
-export async function tourProfile({ seedMembers, openAppAs }) {
+export async function captureProfileScreens({ seedMembers, openAppAs }) {
   await seedMembers();
   const app = await openAppAs('parent');
   await app.pressButton('family.switch');
@@ -52,7 +52,7 @@ export async function tourProfile({ seedMembers, openAppAs }) {
   });
 }
 
-export async function tourStates({ server, openApp }) {
+export async function captureStateScreens({ server, openApp }) {
   const parent = await createParent(server);
   const app = await openApp(parent);
   for (const tab of ['Explore', 'Interests', 'Chats']) {

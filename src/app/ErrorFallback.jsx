@@ -3,7 +3,7 @@ import { useAction, useLocale, usePlatform } from '../hooks';
 import { CACHE_PREFIX, removeKeys } from '../services/storage';
 
 /** Replaces a screen that crashed. A damaged cache can be the cause, so restarting drops it. */
-export function Recovery({ resetErrorBoundary }) {
+export function ErrorFallback({ resetErrorBoundary }) {
   const { t } = useLocale();
   const { storage } = usePlatform();
   const restart = useAction(async () => {

@@ -3,8 +3,8 @@ import { ConfirmSheet, ListRow, ListSection, showBanner } from '../../../compone
 import { useLocale, useServices, useSheet } from '../../../hooks';
 import { useAccount } from '../../session';
 
-/** Export, sign out and deletion, which every account has, even a suspended one. */
-export function LeavingRows() {
+/** Export, sign out and deletion, which are available even to a suspended account. */
+export function AccountActionRows() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { api, session } = useServices();

@@ -83,19 +83,19 @@ async function seedWali(services, wards) {
 }
 
 /** Creates the test logins and the people in their chats, and returns them by name. */
-export async function seedCast(services) {
-  const cast = {};
+export async function seedNamedMembers(services) {
+  const members = {};
   for (const [name, answers] of Object.entries(MEMBERS)) {
-    cast[name] = await seedMember(services, name, answers);
+    members[name] = await seedMember(services, name, answers);
   }
 
   const parent = await seedAccount(services, TEST_LOGINS.parent.email);
   for (const [name, answers] of Object.entries(CHILDREN)) {
-    cast[name] = await seedProfile(services, parent, generateAnswers(name, answers));
+    members[name] = await seedProfile(services, parent, generateAnswers(name, answers));
   }
 
   await services.db.execute(sql`
     update accounts set premium_until = ${addDays(services.clock.now(), 365)}
-    where id = ${cast.amina.ownerAccountId}`);
-  return { ...cast, wali: await seedWali(services, [cast.amina, cast.safiya]) };
+    where id = ${members.amina.ownerAccountId}`);
+  return { ...members, wali: await seedWali(services, [members.amina, members.safiya]) };
 }
