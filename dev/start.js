@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { systemClock } from '../server/src/clock.js';
 import { migrateDatabase } from '../server/src/database/migrate.js';
 import { createLogger } from '../server/src/logger.js';
 import { startServer } from '../server/src/server.js';
@@ -36,7 +37,7 @@ async function startDevelopment() {
       ...process.env,
       DATABASE_URL: databaseUrl,
     }),
-    clock: { now: () => new Date() },
+    clock: systemClock,
     logger: createLogger('warn'),
     mailer: mailbox,
     createMediaStore: () => createDirectoryMediaStore(MEDIA_DIRECTORY),

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { createAppServices } from './app/appServices';
-import { Providers } from './app/Providers';
 import { ErrorFallback } from './app/ErrorFallback';
+import { Providers } from './app/Providers';
 import { Startup } from './app/Startup';
 
 /** `platform` holds the adapters of `platform/interfaces.js`, chosen by the entry point. */

@@ -1,6 +1,7 @@
 import { createReader } from '../../server/src/access/chats.js';
 import { endChat } from '../../server/src/features/chats/lifecycle.js';
-import { addLike, recordVisit } from '../../server/src/features/explore/signals.js';
+import { addLike } from '../../server/src/features/explore/likes.js';
+import { recordVisit } from '../../server/src/features/explore/visits.js';
 import {
   declineInterest,
   withdrawInterest,

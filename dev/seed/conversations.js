@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, MINUTE_MS } from '@rifqa/rules';
 import { createReader } from '../../server/src/access/chats.js';
 import { sendMessages } from '../../server/src/features/chats/sendMessages.js';
-import { markRead } from '../../server/src/features/chats/signals.js';
+import { markRead } from '../../server/src/features/chats/readMarks.js';
 import { acceptInterest, sendInterest } from '../../server/src/features/interests/interests.js';
 import { storeUpload } from '../../server/src/features/media/uploads.js';
 import { uploadPortrait } from './records.js';

@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
 import { createModerator } from '../../server/src/features/moderation/moderators.js';
 import { submitPublicReport } from '../../server/src/features/safety/reports.js';
-import { seedInteractions, seedChats } from './activity.js';
-import { seedNamedMembers } from './namedMembers.js';
+import { seedChats, seedInteractions } from './activity.js';
 import { MODERATOR_LOGIN } from './logins.js';
+import { seedNamedMembers } from './namedMembers.js';
 import { seedCityMembers } from './population.js';
 import { seedSelfie } from './records.js';
 import { CITIES } from './samples.js';

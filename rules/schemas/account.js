@@ -2,7 +2,7 @@ import { boolean, object, string } from 'yup';
 import { DEFAULT_LANGUAGE } from '../languages.js';
 import { LIMITS } from '../limits.js';
 import { extractDigits } from '../text.js';
-import { field, createNormalizedString } from './fields.js';
+import { createNormalizedString, field } from './fields.js';
 
 // Keyboards differ in whether they compose accents, so both forms must give the same hash.
 const password = createNormalizedString(value => value.normalize('NFC')).required();

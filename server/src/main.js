@@ -1,12 +1,13 @@
 import { SECOND_MS } from '@rifqa/rules';
 import dotenv from 'dotenv';
+import { systemClock } from './clock.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPostgresMediaStore } from './features/media/postgresMediaStore.js';
 import { createReceiptVerifiers } from './features/premium/verifiers.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { startServer } from './server.js';
-import { parseSettings, SettingsError } from './settings.js';
+import { parseSettings } from './settings.js';
 
 // Longer than an SMTP timeout, and shorter than the 30 s that Kubernetes waits before SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -36,21 +37,19 @@ function closeOnSignals({ close, services: { logger } }) {
 async function runServer() {
   dotenv.config({ quiet: true });
   const settings = parseSettings(process.env);
-  const clock = { now: () => new Date() };
   await migrateDatabase(settings.databaseUrl);
   const server = await startServer({
     settings,
-    clock,
+    clock: systemClock,
     logger: createLogger(settings.logLevel),
     mailer: createSmtpMailer(settings.smtpUrl),
     createMediaStore: createPostgresMediaStore,
-    receiptVerifiers: await createReceiptVerifiers({ settings, clock }),
+    receiptVerifiers: await createReceiptVerifiers({ settings, clock: systemClock }),
   });
   closeOnSignals(server);
 }
 
 runServer().catch(error => {
-  const reason = error instanceof SettingsError ? error.message : error.message || error.code;
-  process.stderr.write(`The server cannot start. ${reason}\n`);
+  process.stderr.write(`The server cannot start. ${error.message || error.code}\n`);
   process.exit(1);
 });

@@ -4,7 +4,7 @@ import { colors, radii, shadows, spacing, TOUCH_TARGET } from '../theme';
 import { Gradient } from './brand/Gradient';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
 const VARIANTS = {
   solid: { fill: 'deepRose', color: 'onColor' },
@@ -17,9 +17,7 @@ const VARIANTS = {
   outline: { fill: 'transparent', color: 'onColor', border: 'onColor' },
 };
 
-const Frame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
+const Frame = styled(TouchableRow)`
   justify-content: center;
   gap: ${spacing.sm}px;
   min-height: ${({ $isCompact }) => ($isCompact ? TOUCH_TARGET + 2 : 56)}px;

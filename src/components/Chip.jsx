@@ -3,6 +3,7 @@ import { colors, spacing, TOUCH_TARGET } from '../theme';
 import { Icon } from './Icon';
 import { Column, Wrap } from './layout';
 import { Text } from './Text';
+import { toggleValue } from './toggleValue';
 import { Touchable } from './Touchable';
 
 const chipStyle = css`
@@ -43,9 +44,6 @@ export function Chip({ icon, label, isSelected, children, ...props }) {
     </Frame>
   );
 }
-
-export const toggleValue = (values, value) =>
-  values.includes(value) ? values.filter(other => other !== value) : [...values, value];
 
 /** Chips for `{value, label}` options. `value` is an array when several can be chosen. */
 export function ChipGroup({ label, options, value, onChange }) {

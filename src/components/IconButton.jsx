@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
-import { useLocale } from '../i18n/useLocale';
 import { colors, radii, shadows } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -46,18 +44,5 @@ export function IconButton({
       <Icon name={icon} size={size / 2} color={color ?? appearance.color} />
       {children}
     </Frame>
-  );
-}
-
-export function BackButton({ onPress, ...props }) {
-  const { t } = useLocale();
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon="chevron-back"
-      label={t('common.back')}
-      onPress={onPress ?? navigation.goBack}
-      {...props}
-    />
   );
 }

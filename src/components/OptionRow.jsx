@@ -3,12 +3,9 @@ import { colors, radii, shadows, spacing } from '../theme';
 import { Icon, IconTile } from './Icon';
 import { Column, Flex } from './layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 
-const Frame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+const Frame = styled(TouchableRow)`
   min-height: 64px;
   padding: 15px ${spacing.md}px;
   border-radius: ${radii.card}px;

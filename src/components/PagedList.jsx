@@ -5,8 +5,9 @@ import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colors, spacing } from '../theme';
-import { ErrorBar } from './Notice';
-import { LoadError, Skeleton } from './QueryView';
+import { ErrorBar } from './ErrorBar';
+import { LoadError } from './QueryView';
+import { Skeleton } from './Skeleton';
 
 const EmptyFrame = styled.View`
   padding-top: ${spacing.xxl}px;

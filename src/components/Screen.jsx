@@ -3,9 +3,9 @@ import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colors, spacing } from '../theme';
-import { BackButton } from './IconButton';
 import { Column, Flex, Row } from './layout';
-import { OfflineBar } from './Notice';
+import { BackButton } from './NavigationButtons';
+import { OfflineBar } from './OfflineBar';
 import { Heading, Text } from './Text';
 
 /** A page below the status bar, with the offline bar. `background` names a theme colour. */

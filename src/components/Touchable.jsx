@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import styled from 'styled-components/native';
 
 const PRESSED_STYLE = { opacity: 0.72, transform: [{ scale: 0.985 }] };
 
@@ -11,3 +12,9 @@ export const Touchable = ({ style, onPress, ...props }) => (
     {...props}
   />
 );
+
+export const TouchableRow = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;

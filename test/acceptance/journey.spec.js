@@ -4,12 +4,13 @@ import {
   getMessage,
   getSheet,
   openTab,
+  openWebPage,
   pressButton,
   sendText,
 } from '../support/browser/actions.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { createImage } from '../support/members.js';
-import { openWebPage, submitSignUp } from './accounts/accountActions.js';
+import { submitSignUp } from './accounts/accountActions.js';
 import {
   chooseCityPosition,
   completeDetails,

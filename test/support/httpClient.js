@@ -6,6 +6,13 @@ function allocateIpAddress() {
   return `198.18.${Math.floor(clientCount / 256) % 256}.${clientCount % 256}`;
 }
 
+export function buildUploadForm(purpose, bytes) {
+  const form = new FormData();
+  form.append('purpose', purpose);
+  form.append('file', new Blob([bytes]), 'upload');
+  return form;
+}
+
 async function readBody(response) {
   const contentType = response.headers.get('content-type') ?? '';
   const bytes = Buffer.from(await response.arrayBuffer());
@@ -54,10 +61,7 @@ export function createHttpClient(server, token, ipAddress = allocateIpAddress())
     submitForm: (path, fields = {}) => send('POST', path, new URLSearchParams(fields)),
 
     async upload(purpose, bytes) {
-      const form = new FormData();
-      form.append('purpose', purpose);
-      form.append('file', new Blob([bytes]), 'upload');
-      return (await createVerb('POST')('/media', form)).key;
+      return (await createVerb('POST')('/media', buildUploadForm(purpose, bytes))).key;
     },
   };
 }

@@ -24,6 +24,8 @@ export async function removeBlocks(account) {
   for (const { id } of items) await account.delete(`/account/blocks/${id}`);
 }
 
+export const isPremium = async account => (await account.get('/auth/me')).isPremium;
+
 export async function getOwnProfile(member) {
   const { profiles } = await member.get('/auth/me');
   return profiles.find(profile => profile.id === member.profileId);
@@ -33,7 +35,10 @@ export async function getOwnProfile(member) {
 export const listItems = async (member, listPath) =>
   (await member.get(`${member.path}/${listPath}`)).items;
 
-export const getChat = (member, chatId) => member.get(`${member.path}/chats/${chatId}`);
+/** A client without a profile reads as a wali. */
+export const getChatPath = (client, chatId) => `${client.path ?? '/wali'}/chats/${chatId}`;
+
+export const getChat = (client, chatId) => client.get(getChatPath(client, chatId));
 
 export async function listNotices(member, chatId) {
   const messages = await listItems(member, `chats/${chatId}/messages`);

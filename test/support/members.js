@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EARTH_RADIUS_KM, toRadians } from '@rifqa/rules';
 import sharp from 'sharp';
 import { createHttpClient } from './httpClient.js';
 
@@ -101,3 +102,8 @@ export async function addWali(server, ward, { email = generateEmail(), name = 'A
   await createHttpClient(server).submitForm(link, { password: PASSWORD, consent: true });
   return signIn(server, email);
 }
+
+export const getPositionNorthOfLeeds = distanceKm => ({
+  lat: LEEDS.lat + distanceKm / (EARTH_RADIUS_KM * toRadians(1)),
+  lng: LEEDS.lng,
+});

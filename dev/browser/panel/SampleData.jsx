@@ -3,7 +3,7 @@ import axios from 'axios';
 import { useState } from 'react';
 import { searchCities } from '../../../src/features/cities/searchCities.js';
 import { clearReceipt } from '../../standins/flagBilling.js';
-import { PHONE_NAMES, openPhoneStores } from '../phoneStores.js';
+import { openPhoneStores, PHONE_NAMES } from '../phoneStores.js';
 import { Section } from './Section.jsx';
 
 async function expirePremium() {

@@ -4,7 +4,7 @@ import staticFiles from '@fastify/static';
 import { chooseLanguage, ERROR_STATUSES, Refusal } from '@rifqa/rules';
 import { PUBLIC } from '../http/authorize.js';
 import { toRefusal } from '../http/errors.js';
-import { renderTemplate } from '../templates.js';
+import { HTML_CONTENT_TYPE, renderTemplate } from '../templates.js';
 import { getTranslator } from '../translations.js';
 
 function getBrowserLanguage(request) {
@@ -38,7 +38,7 @@ export async function registerPageSupport(app, { settings }) {
       submittedValues: this.request.body,
     });
     return this.code(ERROR_STATUSES[page.refusal?.code] ?? 200)
-      .type('text/html; charset=utf-8')
+      .type(HTML_CONTENT_TYPE)
       .send(html);
   });
 

@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme';
 import { Column } from '../layout';
-import { OfflineBar } from '../Notice';
+import { OfflineBar } from '../OfflineBar';
 import { LightStatusBar } from '../Screen';
 import { LatticeGradient } from './Gradient';
 

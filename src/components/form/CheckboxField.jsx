@@ -4,13 +4,10 @@ import { TOUCH_TARGET } from '../../theme';
 import { Icon } from '../Icon';
 import { Column } from '../layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { TouchableRow } from '../Touchable';
 import { FieldError } from './FieldFrame';
 
-const Frame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+const Frame = styled(TouchableRow)`
   min-height: ${TOUCH_TARGET}px;
 `;
 

@@ -6,13 +6,12 @@ import { Icon } from '../Icon';
 import { Flex } from '../layout';
 import { OptionSheet } from '../overlays/OptionSheet';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { TouchableRow } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
 
-const Trigger = styled(Touchable)`
+const Trigger = styled(TouchableRow)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
+  gap: 0;
   padding: 17px 20px;
 `;
 

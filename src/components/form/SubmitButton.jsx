@@ -1,7 +1,8 @@
 import { useFormState } from 'react-hook-form';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../Button';
-import { ErrorBar, Notice } from '../Notice';
+import { ErrorBar } from '../ErrorBar';
+import { Notice } from '../Notice';
 
 function InvalidFieldsNotice({ control }) {
   const { t } = useLocale();

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../Button';
-import { ErrorBar } from '../Notice';
+import { ErrorBar } from '../ErrorBar';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { matchesSearch } from '../../i18n/matchesSearch';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../Button';
-import { toggleValue } from '../Chip';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { SearchInput } from '../SearchInput';
 import { Text } from '../Text';
+import { toggleValue } from '../toggleValue';
 import { Sheet } from './Sheet';
 
 const ICONS_BY_ROLE = {

@@ -1,6 +1,5 @@
 export { BrowseButton } from './components/BrowseButton';
 export { CandidateCard } from './components/CandidateCard';
-export { LikeButton } from './components/LikeButton';
 export { CreatorLine, MemberName } from './components/MemberLines';
 export { ProfileView } from './components/ProfileView';
 export { isSameCity } from './compareProfiles';

@@ -1,5 +1,5 @@
-export { DeleteProfileSheet } from './components/DeleteProfileSheet';
-export { ProfileRows, VisibilityRows } from './components/ProfileRows';
+export { ProfileRows } from './components/ProfileRows';
+export { VisibilityRows } from './components/VisibilityRows';
 export { AboutFields, BasicsFields, FaithFields, MarriageFields } from './fields/AnswerFields';
 export { getPhotoKeys, photoListSchema } from './fields/photoList';
 export { PhotosField } from './fields/PhotosField';

@@ -3,10 +3,6 @@ export { InvitationFields } from './components/InvitationFields';
 export { LegalLinks } from './components/LegalLinks';
 export { createLanguagePreference } from './store/languagePreference';
 export { createSession } from './store/session';
-export {
-  getProfilePath,
-  useAccount,
-  useActiveProfile,
-  useOpenPage,
-  usePreferenceAction,
-} from './useAccount';
+export { getProfilePath, useAccount, useActiveProfile } from './useAccount';
+export { useOpenPage } from './useOpenPage';
+export { usePreferenceAction } from './usePreferenceAction';

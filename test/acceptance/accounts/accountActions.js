@@ -1,12 +1,5 @@
-import { fillField, getSheet, pressButton } from '../../support/browser/actions.js';
-import { expect } from '../../support/browser/fixtures.js';
+import { expectHeading, fillField, getSheet, pressButton } from '../../support/browser/actions.js';
 import { PASSWORD } from '../../support/members.js';
-
-export const expectHeading = (page, name) =>
-  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-
-/** Matches a field's error, an error bar or a banner. */
-export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
 
 export async function submitSignUp(page, email) {
   await pressButton(page, 'Create account');
@@ -30,11 +23,4 @@ export async function confirmSignOut(page) {
   await pressButton(page, /^Sign out/);
   await pressButton(getSheet(page), 'Sign out');
   await expectHeading(page, 'Rifqa');
-}
-
-/** Opens `url` in the phone's web browser, beside the app. */
-export async function openWebPage(page, url) {
-  const webPage = await page.context().newPage();
-  await webPage.goto(url);
-  return webPage;
 }

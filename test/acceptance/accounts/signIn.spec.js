@@ -1,22 +1,19 @@
 import {
+  expectHeading,
+  getAlert,
   getMessage,
   getVisibleText,
   openChat,
   openSettings,
   openTab,
+  openWebPage,
   pressButton,
   sendText,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { listItems } from '../../support/memberActions.js';
 import { createCouple, createMan, signUp } from '../../support/members.js';
-import {
-  confirmSignOut,
-  expectHeading,
-  getAlert,
-  openWebPage,
-  submitSignIn,
-} from './accountActions.js';
+import { confirmSignOut, submitSignIn } from './accountActions.js';
 
 async function openSignIn(openPhone) {
   const page = await openPhone();

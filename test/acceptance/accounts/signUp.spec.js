@@ -1,8 +1,15 @@
 import { MINUTE_MS } from '@rifqa/rules';
-import { fillField, getButton, pressButton } from '../../support/browser/actions.js';
+import {
+  expectHeading,
+  fillField,
+  getAlert,
+  getButton,
+  openWebPage,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { signUp } from '../../support/members.js';
-import { expectHeading, getAlert, openWebPage, submitSignUp } from './accountActions.js';
+import { submitSignUp } from './accountActions.js';
 
 const FIRST_STEP_TITLE = 'Who is this profile for?';
 

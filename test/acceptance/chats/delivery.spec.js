@@ -1,4 +1,5 @@
 import {
+  getAlert,
   getButton,
   getMessage,
   getVisibleText,
@@ -6,16 +7,15 @@ import {
   openTab,
   pressButton,
   sendText,
+  setOffline,
 } from '../../support/browser/actions.js';
 import { sendVoiceNote, uploadImage } from '../../support/memberActions.js';
 import {
   expect,
   expectPlayback,
-  getAlert,
   listMessages,
   openPhoto,
   sendLibraryPhoto,
-  setAirplaneMode,
   test,
   waitForStorage,
 } from './support.js';
@@ -30,14 +30,14 @@ test('check 12: a text sent in airplane mode is queued and delivered on reconnec
     openThread(couple.woman, 'Yusuf'),
     openThread(couple.man, 'Maryam'),
   ]);
-  await setAirplaneMode(womanPhone, true);
+  await setOffline(womanPhone, true);
   await expect(getVisibleText(womanPhone, 'You are offline')).toBeVisible();
 
   await sendText(womanPhone, 'Wa alaikum assalam.');
   await expect(getMessage(womanPhone, 'Wa alaikum assalam.')).toContainText('Waiting to send');
   expect(await listTexts(couple)).toEqual([]);
 
-  await setAirplaneMode(womanPhone, false);
+  await setOffline(womanPhone, false);
   await expect(getMessage(manPhone, 'Wa alaikum assalam.')).toBeVisible();
   await expect(getMessage(womanPhone, 'Wa alaikum assalam.')).not.toContainText('Waiting to send');
   expect(await listTexts(couple)).toEqual(['Wa alaikum assalam.']);
@@ -49,11 +49,11 @@ test('a text whose chat ends while it is queued reads "Not sent", also in the li
 }) => {
   const { man, woman, chatId } = couple;
   const page = await openThread(woman, 'Yusuf');
-  await setAirplaneMode(page, true);
+  await setOffline(page, true);
   await sendText(page, 'Are you there?');
   await man.post(`${man.path}/chats/${chatId}/end`, {});
 
-  await setAirplaneMode(page, false);
+  await setOffline(page, false);
 
   await expect(getMessage(page, 'Are you there?')).toContainText('Not sent');
   await pressButton(page, 'Back');
@@ -90,7 +90,7 @@ test('texts arrive once and in order on a link that drops at every first acknowl
 for (const label of ['Send a photo', 'Record a voice note']) {
   test(`offline, "${label}" is refused at once`, async ({ couple, openThread }) => {
     const page = await openThread(couple.woman, 'Yusuf');
-    await setAirplaneMode(page, true);
+    await setOffline(page, true);
 
     await pressButton(page, label);
 
@@ -129,7 +129,7 @@ test('a chat and its opened media are there after a restart offline', async ({
   await openPhoto(page);
   await waitForStorage(page, clientId);
 
-  await setAirplaneMode(page, true);
+  await setOffline(page, true);
   await page.reload();
   await openTab(page, 'Chats');
   await expect(getVisibleText(page, 'You are offline')).toBeVisible();

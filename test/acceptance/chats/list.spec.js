@@ -1,7 +1,13 @@
-import { fillField, getButton, getMessage, openTab } from '../../support/browser/actions.js';
+import {
+  fillField,
+  getAlert,
+  getButton,
+  getMessage,
+  openTab,
+} from '../../support/browser/actions.js';
 import { resolveInterest } from '../../support/memberActions.js';
 import { createMan, sendInterest, startChat } from '../../support/members.js';
-import { expect, getAlert, test } from './support.js';
+import { expect, test } from './support.js';
 
 test.beforeEach(async ({ server, couple }) => {
   await startChat(await createMan(server, { firstName: 'Idris' }), couple.woman);

@@ -24,18 +24,12 @@ export const test = base.extend({
 
 export { expect };
 
-/** Unlike the browser's offline mode, this lets the page reload, as a phone restarts its app. */
-export const setAirplaneMode = (page, isOn) =>
-  page.evaluate(isOffline => window.devControls.setOffline(isOffline), isOn);
-
 export const readStorage = page => page.evaluate(() => JSON.stringify(localStorage));
 
 export const countStoredFiles = page =>
   page.evaluate(async () => (await (await caches.open('rifqa/test/files')).keys()).length);
 
 export const waitForStorage = (page, text) => expect.poll(() => readStorage(page)).toContain(text);
-
-export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
 
 export const getComposer = page => page.getByRole('textbox', { name: 'Message' });
 

@@ -1,5 +1,6 @@
 import {
   fillField,
+  getAlert,
   getButton,
   getMessage,
   openChat,
@@ -8,7 +9,7 @@ import {
 } from '../../support/browser/actions.js';
 import { getChat } from '../../support/memberActions.js';
 import { connectSocket } from '../../support/socketClient.js';
-import { expect, getAlert, getComposer, insertHistory, test } from './support.js';
+import { expect, getComposer, insertHistory, test } from './support.js';
 
 async function markAllRead(server, member, chatId) {
   const { lastMessage } = await getChat(member, chatId);

@@ -1,11 +1,24 @@
 import sharp from 'sharp';
 import { drawStripes, measureContrast } from '../../server/media/testImages.js';
-import { getButton, getCard, getVisibleText, pressButton } from '../../support/browser/actions.js';
+import {
+  getAlert,
+  getButton,
+  getCard,
+  getHeading,
+  getVisibleText,
+  pressButton,
+  setOffline,
+  waitForSocket,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { deleteAccount, viewMember } from '../../support/memberActions.js';
-import { createMan, createPair, createWoman } from '../../support/members.js';
-import { getAlert, getHeading, openProfile, setOffline, waitForSocket } from './actions.js';
-import { getPositionAt } from './population.js';
+import {
+  createMan,
+  createPair,
+  createWoman,
+  getPositionNorthOfLeeds,
+} from '../../support/members.js';
+import { openProfile } from './actions.js';
 
 // The first stripe is black and the last is white, which shades the edges of even a full blur.
 const INNER_REGION = { left: 60, top: 60, width: 200, height: 200 };
@@ -39,7 +52,7 @@ test('check 7: a profile 12.4 km away shows "12 km", or "8 mi" in miles', async 
   server,
   openPhone,
 }) => {
-  const [man] = await createPair(server, { position: getPositionAt(12.4) });
+  const [man] = await createPair(server, { position: getPositionNorthOfLeeds(12.4) });
   const page = await openPhone(man);
   await expect(getVisibleText(getCard(page, 'Maryam'), /^12 km$/)).toBeVisible();
 

@@ -1,8 +1,16 @@
 import { SECOND_MS } from '@rifqa/rules';
-import { getCard, getVisibleText, pressButton } from '../../support/browser/actions.js';
+import {
+  getAlert,
+  getCard,
+  getHeading,
+  getVisibleText,
+  holdRequests,
+  pressButton,
+  setOffline,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createPair } from '../../support/members.js';
-import { getAlert, getHeading, holdRequests, openProfile, setOffline } from './actions.js';
+import { openProfile } from './actions.js';
 
 const waitForStoredText = (page, text) =>
   page.waitForFunction(

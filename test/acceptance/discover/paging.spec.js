@@ -1,9 +1,21 @@
-import { getButton, getCard, getVisibleText, pressButton } from '../../support/browser/actions.js';
+import {
+  getButton,
+  getCard,
+  getHeading,
+  getVisibleText,
+  holdRequests,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
-import { createMan, createPair, createWoman } from '../../support/members.js';
+import {
+  createMan,
+  createPair,
+  createWoman,
+  getPositionNorthOfLeeds,
+} from '../../support/members.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { getHeading, holdRequests, openProfile, scrollCandidates } from './actions.js';
-import { createNumberedWomen, getPositionAt } from './population.js';
+import { openProfile, scrollCandidates } from './actions.js';
+import { createNumberedWomen } from './population.js';
 
 const SCROLL_STEP = 600;
 const SCROLL_TIMEOUT_MS = 60_000;
@@ -63,7 +75,7 @@ test('a like made while the next page loads is kept', async ({ server, openPhone
 
 test('the end of the list offers a wider distance', async ({ server, openPhone }) => {
   const [man] = await createPair(server);
-  await createWoman(server, { firstName: 'Huda', position: getPositionAt(18) });
+  await createWoman(server, { firstName: 'Huda', position: getPositionNorthOfLeeds(18) });
   await man.put(`${man.path}/filters`, { maxKm: 10 });
   const page = await openPhone(man);
   await expect(getCard(page, 'Maryam')).toBeVisible();

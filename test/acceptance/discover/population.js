@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, toRadians } from '@rifqa/rules';
 import sql from 'sql-template-tag';
-import { createWoman, LEEDS } from '../../support/members.js';
+import { createWoman, getPositionNorthOfLeeds } from '../../support/members.js';
 
 const DEGREES_PER_KM = 1 / (EARTH_RADIUS_KM * toRadians(1));
 const COPIED_COLUMNS = sql`
@@ -8,17 +8,12 @@ const COPIED_COLUMNS = sql`
   photos_blurred, ethnicity, languages, faith_level, prayer, hijab, marital_history, has_children,
   wants_children, marriage_timeline, relocate, bio, profession, created_at`;
 
-export const getPositionAt = distanceKm => ({
-  lat: LEEDS.lat + distanceKm * DEGREES_PER_KM,
-  lng: LEEDS.lng,
-});
-
 /** Adds "Nur 1" at 1 km from Leeds, "Nur 2" at 2 km, and so on. All but the first are SQL copies. */
 export async function createNumberedWomen(server, count, overrides) {
   const { profileId } = await createWoman(server, {
     firstName: 'Nur 1',
     createdFor: 'daughter',
-    position: getPositionAt(1),
+    position: getPositionNorthOfLeeds(1),
     ...overrides,
   });
   await server.services.db.execute(sql`

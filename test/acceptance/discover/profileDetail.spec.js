@@ -1,14 +1,16 @@
 import {
   getButton,
   getCard,
+  getHeading,
   getSheet,
   getVisibleText,
   pressButton,
+  waitForSocket,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { setPhotos, setVisibility, uploadImage } from '../../support/memberActions.js';
 import { createPair } from '../../support/members.js';
-import { getHeading, openProfile, waitForSocket } from './actions.js';
+import { openProfile } from './actions.js';
 
 test('a swipe shows the next photo, and a tap opens it in the viewer', async ({
   server,

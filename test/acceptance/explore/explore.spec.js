@@ -1,13 +1,20 @@
-import { setPremiumDays } from '../../support/accountStates.js';
-import { getButton, openSegment, openTab, pressButton } from '../../support/browser/actions.js';
+import { grantPremium } from '../../support/accountStates.js';
+import {
+  getButton,
+  getHeading,
+  openSegment,
+  openTab,
+  pressButton,
+  waitForSocket,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { likeMember, listItems } from '../../support/memberActions.js';
 import { createPair, sendInterest } from '../../support/members.js';
-import { getHeading, openProfile, waitForSocket } from '../discover/actions.js';
+import { openProfile } from '../discover/actions.js';
 
 test('check 10: a paying member sees who opened her profile', async ({ server, openPhone }) => {
   const [man, woman] = await createPair(server);
-  await setPremiumDays(server, woman);
+  await grantPremium(server, woman);
   const [hisPage, herPage] = [await openPhone(man), await openPhone(woman)];
   await openProfile(hisPage, 'Maryam');
   await expect.poll(() => listItems(woman, 'explore/visits')).toHaveLength(1);
@@ -54,7 +61,7 @@ test('the teaser of an interest leads a free member to Interests', async ({
 
 test('a "New" mark lasts until the member leaves Explore', async ({ server, openPhone }) => {
   const [man, woman] = await createPair(server);
-  await Promise.all([setPremiumDays(server, woman), likeMember(man, woman)]);
+  await Promise.all([grantPremium(server, woman), likeMember(man, woman)]);
   const page = await openPhone(woman);
   await waitForSocket(page);
   await openTab(page, 'Explore');

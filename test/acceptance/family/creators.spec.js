@@ -1,6 +1,8 @@
 import {
   chooseOption,
+  expectHeading,
   fillField,
+  getAlert,
   getButton,
   getCard,
   getVisibleText,
@@ -9,7 +11,6 @@ import {
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createAccount, createMan } from '../../support/members.js';
-import { expectHeading, getAlert } from '../accounts/accountActions.js';
 import {
   chooseCityPosition,
   chooseCreator,

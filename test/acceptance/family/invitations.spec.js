@@ -1,15 +1,17 @@
 import {
+  expectHeading,
   fillField,
   getSheet,
   getVisibleText,
   openChat,
   openTab,
+  openWebPage,
   pressButton,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createParent } from '../../support/memberActions.js';
 import { createMan, PASSWORD, startChat } from '../../support/members.js';
-import { expectHeading, openWebPage, submitSignIn } from '../accounts/accountActions.js';
+import { submitSignIn } from '../accounts/accountActions.js';
 
 const SUBJECT_EMAIL = 'maryam@example.org';
 

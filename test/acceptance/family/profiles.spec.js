@@ -1,6 +1,8 @@
 import {
   chooseOption,
+  expectHeading,
   fillField,
+  getAlert,
   getButton,
   getMessage,
   getSheet,
@@ -14,7 +16,6 @@ import { expect, test } from '../../support/browser/fixtures.js';
 import { createParent } from '../../support/memberActions.js';
 import { addProfile, createMan, createWoman, startChat } from '../../support/members.js';
 import { connectSocket } from '../../support/socketClient.js';
-import { expectHeading, getAlert } from '../accounts/accountActions.js';
 
 /** Both profiles belong to one account, which opens on the daughter's. */
 async function createChildren(server) {

@@ -1,16 +1,19 @@
 import { DAY_MS } from '@rifqa/rules';
 import {
+  getAlert,
   getButton,
   getCard,
+  getHeading,
   getMessage,
   getSheet,
   getVisibleText,
   openTab,
   pressButton,
+  waitForSocket,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createPair, sendInterest } from '../../support/members.js';
-import { getAlert, getHeading, openProfile, waitForSocket } from '../discover/actions.js';
+import { openProfile } from '../discover/actions.js';
 
 const MESSAGE = 'I would be glad to speak.';
 

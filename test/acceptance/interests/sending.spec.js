@@ -1,23 +1,21 @@
 import {
+  closeSheet,
   fillField,
+  getAlert,
   getButton,
   getCard,
+  getHeading,
   getSheet,
   getVisibleText,
   openSegment,
   openTab,
   pressButton,
+  waitForSocket,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { listItems, resolveInterest } from '../../support/memberActions.js';
 import { createMan, createPair, sendInterest } from '../../support/members.js';
-import {
-  closeSheet,
-  getAlert,
-  getHeading,
-  openProfile,
-  waitForSocket,
-} from '../discover/actions.js';
+import { openProfile } from '../discover/actions.js';
 import { createNumberedWomen } from '../discover/population.js';
 
 async function openComposer(page, firstName) {

@@ -2,20 +2,21 @@ import { addDays } from '@rifqa/rules';
 import { expireDevSubscriptions } from '../../../dev/standins/devReceiptVerifier.js';
 import {
   chooseOption,
+  getAlert,
   getButton,
   getCard,
+  getHeading,
   getSheet,
   getVisibleText,
   openTab,
   pressButton,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
+import { isPremium } from '../../support/memberActions.js';
 import { createMan, createPair } from '../../support/members.js';
-import { getAlert, getHeading, openFilters } from '../discover/actions.js';
+import { openFilters } from '../discover/actions.js';
 
 const RECEIPTS_URL = /\/account\/receipts$/;
-
-const isPremium = async member => (await member.get('/auth/me')).isPremium;
 
 const setBillingOutcome = (page, outcome) =>
   page.evaluate(value => window.devControls.setBillingOutcome(value), outcome);

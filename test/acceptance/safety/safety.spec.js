@@ -1,8 +1,11 @@
 import { createModerator } from '../../../server/src/features/moderation/moderators.js';
 import {
   chooseOption,
+  closeSheet,
   fillField,
+  getAlert,
   getCard,
+  getHeading,
   getSheet,
   getVisibleText,
   openSettings,
@@ -12,7 +15,7 @@ import {
 import { expect, test } from '../../support/browser/fixtures.js';
 import { blockMember } from '../../support/memberActions.js';
 import { createPair, generateEmail, PASSWORD, sendInterest } from '../../support/members.js';
-import { closeSheet, getAlert, getHeading, openProfile } from '../discover/actions.js';
+import { openProfile } from '../discover/actions.js';
 
 const DETAILS = 'He asked me to pay for a visa.';
 

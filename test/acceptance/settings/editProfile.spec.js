@@ -1,8 +1,13 @@
-import { fillField, getVisibleText, openTab, pressButton } from '../../support/browser/actions.js';
+import {
+  expectHeading,
+  fillField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { getOwnProfile } from '../../support/memberActions.js';
 import { createMan } from '../../support/members.js';
-import { expectHeading } from '../accounts/accountActions.js';
 
 async function openEditor(openPhone, member) {
   const page = await openPhone(member);

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import {
   chooseOption,
+  expectHeading,
   getButton,
   openSettings,
   pressButton,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createAccount, createMan } from '../../support/members.js';
-import { expectHeading } from '../accounts/accountActions.js';
 
 const readCatalog = language =>
   JSON.parse(readFileSync(new URL(`../../../locales/${language}/app.json`, import.meta.url)));

@@ -1,5 +1,7 @@
 import {
+  expectHeading,
   fillField,
+  getAlert,
   getButton,
   getCard,
   openSettings,
@@ -8,7 +10,6 @@ import {
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createMan, createPair, LEEDS, PASSWORD, signIn } from '../../support/members.js';
-import { expectHeading, getAlert } from '../accounts/accountActions.js';
 
 test('choosing miles changes the distance on a card', async ({ server, openPhone }) => {
   const [man] = await createPair(server, { position: { lat: LEEDS.lat + 0.145, lng: LEEDS.lng } });

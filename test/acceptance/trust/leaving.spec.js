@@ -2,16 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import {
   fillField,
+  getAlert,
   getButton,
   getMessage,
   getVisibleText,
   openChat,
   openSettings,
+  openWebPage,
   pressButton,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createCouple, createMan, PASSWORD } from '../../support/members.js';
-import { getAlert, openWebPage } from '../accounts/accountActions.js';
 
 async function submitDeletion(page, password) {
   await openSettings(page);

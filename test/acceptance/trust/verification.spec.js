@@ -1,9 +1,15 @@
 import { addModerator } from '../../server/moderation/consoleClient.js';
-import { getButton, openTab, pressButton } from '../../support/browser/actions.js';
+import {
+  expectHeading,
+  getAlert,
+  getButton,
+  openTab,
+  openWebPage,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { getOwnProfile, submitSelfie } from '../../support/memberActions.js';
 import { createImage, createMan, PASSWORD } from '../../support/members.js';
-import { expectHeading, getAlert, openWebPage } from '../accounts/accountActions.js';
 import { pickPhotos, waitForUploads } from '../wizard/wizardActions.js';
 
 /** Returns a moderator's console page, open at the only pending selfie. */

@@ -1,5 +1,6 @@
 import {
   chooseOption,
+  getAlert,
   getButton,
   getMessage,
   getSheet,
@@ -12,7 +13,6 @@ import {
   countStoredFiles,
   expect,
   expectPlayback,
-  getAlert,
   getComposer,
   holdRecordButton,
   playToEnd,

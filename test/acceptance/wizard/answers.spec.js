@@ -1,13 +1,15 @@
 import { getLatestBirthDate } from '@rifqa/rules';
-import { fillField, getButton, openTab, pressButton } from '../../support/browser/actions.js';
+import {
+  expectHeading,
+  fillField,
+  getAlert,
+  getButton,
+  openTab,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createAccount, createMan } from '../../support/members.js';
-import {
-  confirmSignOut,
-  expectHeading,
-  getAlert,
-  submitSignIn,
-} from '../accounts/accountActions.js';
+import { confirmSignOut, submitSignIn } from '../accounts/accountActions.js';
 import { completeBasics, completePhotos, pickBirthDate, startOwnProfile } from './wizardActions.js';
 
 async function openBasics(openPhone, account) {

@@ -1,7 +1,12 @@
-import { getButton, getSheet, pressButton } from '../../support/browser/actions.js';
+import {
+  expectHeading,
+  getAlert,
+  getButton,
+  getSheet,
+  pressButton,
+} from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createAccount, createImage } from '../../support/members.js';
-import { expectHeading, getAlert } from '../accounts/accountActions.js';
 import { pickPhotos, startOwnProfile, waitForUploads } from './wizardActions.js';
 
 // Each photo is identified by its width.

@@ -1,7 +1,6 @@
-import { pressButton } from '../../support/browser/actions.js';
+import { expectHeading, getAlert, pressButton } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { createAccount, LEEDS } from '../../support/members.js';
-import { expectHeading, getAlert } from '../accounts/accountActions.js';
 import {
   chooseCityPosition,
   chooseCreator,

@@ -1,6 +1,7 @@
 import {
   chooseOption,
   choosePhotos,
+  expectHeading,
   fillField,
   getButton,
   getSheet,
@@ -8,7 +9,6 @@ import {
 } from '../../support/browser/actions.js';
 import { expect } from '../../support/browser/fixtures.js';
 import { createImage } from '../../support/members.js';
-import { expectHeading } from '../accounts/accountActions.js';
 
 const MARRIAGE_ANSWERS = [
   'Never married',

@@ -1,6 +1,7 @@
 // A valid request for each row of the tables, so that only the sender's role can refuse it.
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_FILTERS, PREMIUM_PLANS } from '@rifqa/rules';
+import { buildUploadForm } from '../../support/httpClient.js';
 import { NEW_ACCOUNT_FORM } from '../../support/memberActions.js';
 import { buildAnswers, createImage, PASSWORD } from '../../support/members.js';
 
@@ -15,13 +16,6 @@ const REPORT = {
   chatId: undefined,
   alsoBlock: false,
 };
-
-export function buildUploadForm(purpose, bytes) {
-  const form = new FormData();
-  form.append('purpose', purpose);
-  form.append('file', new Blob([bytes]), 'upload');
-  return form;
-}
 
 const buildReceipt = accountId =>
   JSON.stringify({

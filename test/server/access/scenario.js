@@ -34,7 +34,7 @@ import {
 import { startConcurrently } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
-import { submitPublicReport, submitSelfie } from '../moderation/consoleClient.js';
+import { submitAttempt, submitPublicReport } from '../moderation/consoleClient.js';
 import { takeSnapshot } from './snapshot.js';
 
 const getLastSegment = path => path.split('/').at(-1);
@@ -100,7 +100,7 @@ async function createFamilyParams(server, owner) {
   return {
     sisterId: sister.profileId,
     sisterEmail: acceptedHandover.to,
-    attemptId: getLastSegment(await submitSelfie(server, sister)),
+    attemptId: getLastSegment(await submitAttempt(server, sister)),
     waliToken: getToken(await actions.inviteWali(server, sister)),
     consentToken: getToken(await actions.inviteSubject(server, sister, 'consent')),
     handoverToken: getToken(await actions.inviteSubject(server, brother, 'handover')),

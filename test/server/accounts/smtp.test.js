@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLogger } from '../../../server/src/logger.js';
 import { createSmtpMailer } from '../../../server/src/mail/smtpMailer.js';
@@ -9,6 +6,7 @@ import { signUp } from '../../support/members.js';
 import { findFreePort } from '../../support/serverProcess.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
+import { startSmtpServer } from '../robustness/smtpServer.js';
 
 const smtpPort = await findFreePort();
 const logLines = [];
@@ -18,26 +16,16 @@ const server = setUpServer({
 });
 
 /** Listens until the calling test ends. Returns a function that waits for the email to an address. */
-async function startSmtpServer(options) {
-  const emails = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, session, done) {
-      emails.push(await simpleParser(stream));
-      done();
-    },
-    ...options,
-  });
-  await once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
-  return address => waitUntil(() => emails.find(email => email.to.text === address), 'an email');
+async function listenForEmails(options) {
+  const smtpServer = await startSmtpServer({ port: smtpPort, ...options });
+  onTestFinished(smtpServer.close);
+  return smtpServer.waitForEmail;
 }
 
 const takeLogLine = () => waitUntil(() => logLines.shift(), 'a logged failure');
 
 test('the verification email arrives by SMTP with a working code', async () => {
-  const waitForEmail = await startSmtpServer();
+  const waitForEmail = await listenForEmails();
   const account = await signUp(server);
   const email = await waitForEmail(account.email);
   const [code] = email.text.match(/^\d{6}$/m);
@@ -51,12 +39,12 @@ test('the verification email arrives by SMTP with a working code', async () => {
 test('an email is sent again after an outage', async () => {
   const account = await signUp(server);
   expect(await takeLogLine()).toContain('ECONNREFUSED');
-  const waitForEmail = await startSmtpServer();
+  const waitForEmail = await listenForEmails();
   expect((await waitForEmail(account.email)).subject).toBe('Verify your email');
 });
 
 test('a rejected address is readable in neither the log nor the queue', async () => {
-  await startSmtpServer({
+  await listenForEmails({
     onRcptTo: ({ address }, session, done) => done(new Error(`Unknown mailbox ${address}`)),
   });
   const { email } = await signUp(server);

@@ -1,9 +1,10 @@
 import { LIMITS } from '@rifqa/rules';
 import { beforeAll, expect, test } from 'vitest';
+import { getChat } from '../../support/memberActions.js';
 import { addProfile, createMan } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
-import { connectCouple, generateTexts, getChat, getMessagePage, sendTexts } from './support.js';
+import { connectCouple, generateTexts, getMessagePage, sendTexts } from './support.js';
 
 const PAGE_SIZE = LIMITS.messagePageSize;
 const server = setUpServer();

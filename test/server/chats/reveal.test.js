@@ -1,9 +1,15 @@
 import { expect, test } from 'vitest';
-import { blockMember, deleteProfile, getMemberPath } from '../../support/memberActions.js';
+import {
+  blockMember,
+  deleteProfile,
+  getChat,
+  getChatPath,
+  getMemberPath,
+} from '../../support/memberActions.js';
 import { addWali, createCouple, createMan, startChat } from '../../support/members.js';
 import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
-import { connectCouple, endChat, getChat, getChatPath } from './support.js';
+import { connectCouple, endChat } from './support.js';
 
 const server = setUpServer();
 

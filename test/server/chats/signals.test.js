@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { getChat } from '../../support/memberActions.js';
 import { addWali } from '../../support/members.js';
 import { expectRefusal } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
-import { connectCouple, endChat, flushEvents, getChat, listEvents, sendTexts } from './support.js';
+import { connectCouple, endChat, flushEvents, listEvents, sendTexts } from './support.js';
 
 const FUTURE_TIME = '2999-01-01T00:00:00.000Z';
 const server = setUpServer();

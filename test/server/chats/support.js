@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { onTestFinished } from 'vitest';
 import { publishEvents } from '../../../server/src/realtime/eventChannel.js';
+import { getChatPath } from '../../support/memberActions.js';
 import { createCouple } from '../../support/members.js';
 import { connectSocket } from '../../support/socketClient.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -15,11 +16,6 @@ export async function connectCouple(server) {
   ]);
   return { ...couple, manSocket, womanSocket };
 }
-
-/** A client without a profile reads as a wali. */
-export const getChatPath = (client, chatId) => `${client.path ?? '/wali'}/chats/${chatId}`;
-
-export const getChat = (client, chatId) => client.get(getChatPath(client, chatId));
 
 export const endChat = (client, chatId, body = {}) =>
   client.post(`${getChatPath(client, chatId)}/end`, body);

@@ -4,11 +4,11 @@ import {
   createCouple,
   createMan,
   createWoman,
+  getPositionNorthOfLeeds,
   sendInterest,
 } from '../../support/members.js';
 import {
   getPage,
-  getPositionNorthOfLeeds,
   insertWomen,
   insertWomenAtDistances,
   listCards,

@@ -6,10 +6,9 @@ import {
   toWholeKm,
 } from '@rifqa/rules';
 import { describe, expect, test } from 'vitest';
+import { expirePremium, grantPremium } from '../../support/accountStates.js';
 import { buildAnswers, createMan, createWoman } from '../../support/members.js';
 import {
-  expirePremium,
-  grantPremium,
   insertWomen,
   insertWomenAtDistances,
   listCards,

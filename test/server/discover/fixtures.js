@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, CONSENT_VERSION, EARTH_RADIUS_KM, toRadians } from '@rifqa/rules';
+import { CONSENT_VERSION } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { beforeEach } from 'vitest';
 import { runInTransaction } from '../../../server/src/database/database.js';
 import { buildValues } from '../../../server/src/database/statements.js';
 import { resolvePosition } from '../../../server/src/features/profiles/position.js';
-import { buildAnswers, generateEmail, LEEDS } from '../../support/members.js';
+import { buildAnswers, generateEmail, getPositionNorthOfLeeds } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
 /** Like `setUpServer`, but no test's list shows the profiles of an earlier test. */
@@ -58,24 +58,11 @@ export const insertWomen = (server, overridesList) =>
 
 export const insertWomenInLeeds = (server, count) => insertWomen(server, Array(count).fill({}));
 
-export const getPositionNorthOfLeeds = distanceKm => ({
-  lat: LEEDS.lat + distanceKm / (EARTH_RADIUS_KM * toRadians(1)),
-  lng: LEEDS.lng,
-});
-
 export const insertWomenAtDistances = (server, distancesKm) =>
   insertWomen(
     server,
     distancesKm.map(distanceKm => ({ position: getPositionNorthOfLeeds(distanceKm) })),
   );
-
-const setPremiumEnd = ({ services, clock }, member, dayCount) =>
-  services.db.execute(sql`
-    update accounts set premium_until = ${addDays(clock.now(), dayCount)}
-    where id = ${member.accountId}`);
-
-export const grantPremium = (server, member) => setPremiumEnd(server, member, 30);
-export const expirePremium = (server, member) => setPremiumEnd(server, member, -1);
 
 export const getIds = profiles => profiles.map(profile => profile.id);
 

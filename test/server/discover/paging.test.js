@@ -1,12 +1,10 @@
 import { LIMITS } from '@rifqa/rules';
 import { describe, expect, test } from 'vitest';
-import { createMan } from '../../support/members.js';
+import { expirePremium, grantPremium } from '../../support/accountStates.js';
+import { createMan, getPositionNorthOfLeeds } from '../../support/members.js';
 import {
-  expirePremium,
   getIds,
   getPage,
-  getPositionNorthOfLeeds,
-  grantPremium,
   insertWomenAtDistances,
   insertWomenInLeeds,
   listIds,

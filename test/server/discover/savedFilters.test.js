@@ -1,8 +1,9 @@
 import { DEFAULT_FILTERS } from '@rifqa/rules';
 import { describe, expect, test } from 'vitest';
+import { expirePremium, grantPremium } from '../../support/accountStates.js';
 import { addProfile, createMan } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
-import { expirePremium, getFilters, grantPremium, saveFilters } from './fixtures.js';
+import { getFilters, saveFilters } from './fixtures.js';
 
 const server = setUpServer();
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@rifqa/rules';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { setPremiumDays } from '../../support/accountStates.js';
+import { grantPremium } from '../../support/accountStates.js';
 import {
   getMemberPath,
   likeMember,
@@ -48,7 +48,7 @@ describe.each([
 
   test('names the members to a paying one', async () => {
     const { man, woman } = await createEntry();
-    await setPremiumDays(server, man);
+    await grantPremium(server, man);
     expect(await listItems(man, `explore/${listName}`)).toMatchObject([
       { member: { id: woman.profileId, createdBy: 'self', photo: { isBlurred: true } } },
     ]);
@@ -65,7 +65,7 @@ describe.each([
 test('the lists return to teasers when Premium lapses', async () => {
   const [man, woman] = await createPair(server);
   await likeMember(woman, man);
-  await setPremiumDays(server, man, 1);
+  await grantPremium(server, man, 1);
   server.clock.advance(DAY_MS);
   const [entry] = await listItems(man, 'explore/likes');
   expect(entry).not.toHaveProperty('member');
@@ -109,7 +109,7 @@ describe('paging', () => {
   let firstPage;
   beforeAll(async () => {
     man = await createMan(server);
-    await setPremiumDays(server, man);
+    await grantPremium(server, man);
     await Promise.all(
       startConcurrently(21, async () => likeMember(await createWoman(server), man)),
     );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { setPremiumDays } from '../../support/accountStates.js';
+import { grantPremium } from '../../support/accountStates.js';
 import {
   createParent,
   deleteProfile,
@@ -87,7 +87,7 @@ test("one child's chat is not reachable through the other's profile", async () =
 
 test('Premium covers every profile of the account', async () => {
   const parent = await addSon(await createParent(server));
-  await setPremiumDays(server, parent);
+  await grantPremium(server, parent);
   expect((await parent.get('/auth/me')).profiles).toMatchObject([
     { isPremium: true },
     { isPremium: true },

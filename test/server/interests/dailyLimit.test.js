@@ -1,6 +1,6 @@
 import { addDays, HOUR_MS, UUID_PATTERN } from '@rifqa/rules';
 import { beforeAll, expect, test } from 'vitest';
-import { setPremiumDays } from '../../support/accountStates.js';
+import { grantPremium } from '../../support/accountStates.js';
 import {
   deleteProfile,
   handOverProfile,
@@ -53,7 +53,7 @@ test('the refusal has the next possible time and the upgrade prompt', async () =
 
 test('a paying member sends 30, then is refused with no upgrade prompt', async () => {
   const man = await createMan(server);
-  await setPremiumDays(server, man);
+  await grantPremium(server, man);
   expect(await countOutcomes(sendInterests(man, 31))).toEqual({ ok: 30, interest_limit: 1 });
   await expectRefusal(sendInterest(man, women[31]), 'interest_limit', { canUpgrade: false });
 });

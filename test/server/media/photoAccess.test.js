@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@rifqa/rules';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { setPremiumDays } from '../../support/accountStates.js';
+import { grantPremium } from '../../support/accountStates.js';
 import { findTablesContaining } from '../../support/databaseSearch.js';
 import {
   blockMember,
@@ -35,7 +35,7 @@ describe('a blurred member', () => {
   let woman;
   beforeAll(async () => {
     [man, woman] = await createPair(server, { photo: stripes });
-    await setPremiumDays(server, man);
+    await grantPremium(server, man);
     await likeMember(woman, man);
     await startChat(woman, man);
   });

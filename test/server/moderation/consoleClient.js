@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import { createModerator } from '../../../server/src/features/moderation/moderators.js';
 import { createHttpClient } from '../../support/httpClient.js';
-import { createImage, generateEmail, PASSWORD } from '../../support/members.js';
+import { submitSelfie } from '../../support/memberActions.js';
+import { generateEmail, PASSWORD } from '../../support/members.js';
 
 /** Keeps cookies and the last page's CSRF token, as a browser does. It follows no redirect. */
 export function createConsoleClient(server) {
@@ -60,10 +61,8 @@ export const listLoggedEntries = (server, moderator) =>
     select action, subject_id, code from moderation_log where moderator_id = ${moderator.id} order by id`);
 
 /** Returns the console path of the member's new verification attempt. */
-export async function submitSelfie(server, member, selfie) {
-  await member.post(`${member.path}/verification/pose`);
-  const selfieKey = await member.upload('selfie', selfie ?? (await createImage()));
-  await member.post(`${member.path}/verification`, { selfieKey });
+export async function submitAttempt(server, member) {
+  const selfieKey = await submitSelfie(member);
   const { id } = await server.services.db.queryRow(sql`
     select id from verification_attempts where selfie_key = ${selfieKey}`);
   return `/console/verifications/${id}`;

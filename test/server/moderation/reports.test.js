@@ -2,6 +2,7 @@ import { DAY_MS, LIMITS } from '@rifqa/rules';
 import { describe, expect, test } from 'vitest';
 import { sweepExpiredData } from '../../../server/src/jobs/sweep.js';
 import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
+import { getOwnProfile } from '../../support/memberActions.js';
 import {
   createCouple,
   createImage,
@@ -20,8 +21,6 @@ import {
 } from './consoleClient.js';
 
 const server = setUpServer();
-
-const getOwnProfile = async member => (await member.get('/auth/me')).profiles[0];
 
 async function createReport(fields) {
   const [moderator, target, reporter] = await Promise.all([

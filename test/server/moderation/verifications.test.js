@@ -1,16 +1,15 @@
 import { HOUR_MS } from '@rifqa/rules';
 import { expect, test } from 'vitest';
+import { getOwnProfile } from '../../support/memberActions.js';
 import { createImage, createWoman } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
-import { addModerator, findMediaPaths, listLoggedEntries, submitSelfie } from './consoleClient.js';
+import { addModerator, findMediaPaths, listLoggedEntries, submitAttempt } from './consoleClient.js';
 
 const server = setUpServer();
 
-const getOwnProfile = async member => (await member.get('/auth/me')).profiles[0];
-
 async function openAttempt() {
   const [moderator, member] = await Promise.all([addModerator(server), createWoman(server)]);
-  const path = await submitSelfie(server, member);
+  const path = await submitAttempt(server, member);
   const [selfiePath, photoPath] = findMediaPaths((await moderator.openPage(path)).body);
   return { moderator, member, path, selfiePath, photoPath };
 }

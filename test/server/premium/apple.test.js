@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { createAppleVerifier } from '../../../server/src/features/premium/appleVerifier.js';
 import { refreshSubscriptions } from '../../../server/src/features/premium/subscriptions.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { isPremium } from '../../support/memberActions.js';
 import { createAccount, PASSWORD } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket } from '../../support/socketClient.js';
@@ -21,7 +22,6 @@ const server = setUpServer({
 });
 
 const getTimeInDays = dayCount => server.clock.now().getTime() + dayCount * DAY_MS;
-const isPremium = async account => (await account.get('/auth/me')).isPremium;
 
 const buildTransaction = (account, overrides) => ({
   originalTransactionId: randomUUID(),

@@ -4,6 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createGoogleClient } from '../../../server/src/features/premium/googleClient.js';
 import { createGoogleVerifier } from '../../../server/src/features/premium/googleVerifier.js';
 import { refreshSubscriptions } from '../../../server/src/features/premium/subscriptions.js';
+import { isPremium } from '../../support/memberActions.js';
 import { createAccount } from '../../support/members.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { startGoogleStandIn } from './googleStandIn.js';
@@ -18,7 +19,6 @@ const server = setUpServer({
 });
 afterAll(google.close);
 
-const isPremium = async account => (await account.get('/auth/me')).isPremium;
 const sendReceipt = (account, payload) =>
   account.send('POST', '/account/receipts', { store: 'google', payload });
 const buildLineItems = (dayCount, productId = 'rifqa.premium.1m') => [

@@ -7,18 +7,14 @@ import {
   createAccount,
   createMan,
   createWoman,
+  getPositionNorthOfLeeds,
   LEEDS,
 } from '../../support/members.js';
 import { countOutcomes, expectRefusal, startConcurrently } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
-const KM_PER_DEGREE = 111.195;
 const server = setUpServer();
 
-const getPositionNorthOfLeeds = distanceKm => ({
-  lat: LEEDS.lat + distanceKm / KM_PER_DEGREE,
-  lng: LEEDS.lng,
-});
 const setPosition = (member, position) => member.put(`${member.path}/position`, { position });
 const setCity = (member, city) => member.put(`${member.path}/details`, buildAnswers({ city }));
 const YORK = { ...LEEDS, id: 2633352, name: 'York', lat: 53.95763, lng: -1.08271 };

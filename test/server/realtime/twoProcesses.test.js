@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { getChat } from '../../support/memberActions.js';
 import { createCouple, signIn } from '../../support/members.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { setUpServer } from '../../support/setUpServer.js';
@@ -8,7 +9,6 @@ import { connectSocket } from '../../support/socketClient.js';
 import {
   flushEvents,
   generateTexts,
-  getChat,
   getMessagePage,
   listEvents,
   sendTexts,

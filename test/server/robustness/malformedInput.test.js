@@ -2,10 +2,11 @@ import { ERROR_STATUSES, MEDIA_PURPOSES, SOCKET_CLOSE_CODES } from '@rifqa/rules
 import fc from 'fast-check';
 import { afterEach, describe, expect, test } from 'vitest';
 import { createVoiceNote } from '../../../dev/seed/voiceNote.js';
+import { buildUploadForm } from '../../support/httpClient.js';
 import { createImage } from '../../support/members.js';
 import { connectSocket } from '../../support/socketClient.js';
 import { CLIENT_EVENT_TABLE } from '../access/eventTable.js';
-import { buildEventData, buildRequest, buildUploadForm, sendRequest } from '../access/requests.js';
+import { buildEventData, buildRequest, sendRequest } from '../access/requests.js';
 import { ROUTE_TABLE } from '../access/routeTable.js';
 import { setUpScenario } from '../access/scenario.js';
 import {

@@ -3,8 +3,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { waitUntil } from '../../support/waitUntil.js';
 
-/** Receives a server process's email on loopback. Each reply waits for `beforeReply`. */
-export async function startSmtpServer({ beforeReply } = {}) {
+/** Receives email on loopback. Each reply waits for `beforeReply`. */
+export async function startSmtpServer({ port = 0, beforeReply, ...smtpOptions } = {}) {
   const emailsByAddress = new Map();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -15,14 +15,19 @@ export async function startSmtpServer({ beforeReply } = {}) {
       await beforeReply?.();
       done();
     },
+    ...smtpOptions,
   });
-  const tcpServer = smtpServer.listen(0, '127.0.0.1');
+  const tcpServer = smtpServer.listen(port, '127.0.0.1');
   await once(tcpServer, 'listening');
+
+  const waitForEmail = address =>
+    waitUntil(() => emailsByAddress.get(address), `an email to ${address}`);
 
   return {
     url: `smtp://127.0.0.1:${tcpServer.address().port}`,
+    waitForEmail,
     async waitForCode(address) {
-      const email = await waitUntil(() => emailsByAddress.get(address), `an email to ${address}`);
+      const email = await waitForEmail(address);
       return email.text.match(/^\d{6}$/m)[0];
     },
     close: () => new Promise(resolve => smtpServer.close(resolve)),

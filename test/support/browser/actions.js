@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 // A covered screen or sheet is hidden from the accessibility tree, so a role finds only what is on top.
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -49,4 +51,40 @@ export async function choosePhotos(page, buffers, label = 'Choose from library')
   ).setFiles(
     buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
+}
+
+export const expectHeading = (page, name) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+
+/** Matches a field's error, an error bar or a banner. */
+export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
+
+/** Opens `url` in the phone's web browser, beside the app. */
+export async function openWebPage(page, url) {
+  const webPage = await page.context().newPage();
+  await webPage.goto(url);
+  return webPage;
+}
+
+/** Unlike the browser's offline mode, this lets the page reload, as a phone restarts its app. */
+export const setOffline = (page, isOffline) =>
+  page.evaluate(value => window.devControls.setOffline(value), isOffline);
+
+export const getHeading = (page, name) => page.getByRole('heading', { name });
+
+export const closeSheet = page =>
+  page.getByRole('button', { name: 'Close', exact: true }).click({ position: { x: 10, y: 10 } });
+
+/** The app posts its activity once its socket is ready. */
+export const waitForSocket = page =>
+  page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.endsWith('/activity')),
+  );
+
+/** Holds the requests that match `url`. Returns the function that lets them, and later ones, pass. */
+export async function holdRequests(page, url) {
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(url, route => release.then(() => route.continue()));
+  return releaseRequests;
 }

@@ -1,9 +1,9 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { serveBuiltPreview } from '../../../dev/browser/previewServer.js';
 import { createDevReceiptVerifier } from '../../../dev/standins/devReceiptVerifier.js';
 import { startTestServer } from '../testServer.js';
 
-export const PHONE_OPTIONS = {
+const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-IE',
   permissions: ['camera', 'microphone'],

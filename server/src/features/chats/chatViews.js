@@ -5,7 +5,7 @@ import { buildContactCondition, VIEWER_COLUMNS } from '../../access/profiles.js'
 import { queryPage } from '../../database/pagination.js';
 import { CARD_COLUMNS, presentCard, presentProfile } from '../profiles/publicProfiles.js';
 import { MESSAGE_JSON } from './messages.js';
-import { buildUnreadCondition } from './signals.js';
+import { buildUnreadCondition } from './readMarks.js';
 
 /** Joins each chat of `reader` to `viewer`, the reader's side or his ward's, and to `member`. */
 const buildChatSource = reader => sql`

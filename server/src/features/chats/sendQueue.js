@@ -2,13 +2,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { addMilliseconds, SECOND_MS } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { withTransaction } from '../../database/database.js';
+import { LOCK_NOT_AVAILABLE } from '../../database/errorCodes.js';
 import { createGroupCommit } from './groupCommit.js';
 import { CHAT_BUSY, sendMessages } from './sendMessages.js';
 
 export const SEND_TIMEOUT_MS = 5 * SECOND_MS;
 // Below PostgreSQL's `deadlock_timeout`, so that in a deadlock the send is the one to roll back.
 const LOCK_TIMEOUT_MS = 500;
-const LOCK_TIMEOUT_CODE = '55P03';
 const MIN_RETRY_DELAY_MS = 2;
 const MAX_RETRY_DELAY_MS = 50;
 
@@ -22,7 +22,7 @@ async function writeUnbatched(services, request) {
     const [result] = await writeBatch(services, [request]);
     return result;
   } catch (error) {
-    if (error.code === LOCK_TIMEOUT_CODE) return CHAT_BUSY;
+    if (error.code === LOCK_NOT_AVAILABLE) return CHAT_BUSY;
     throw error;
   }
 }

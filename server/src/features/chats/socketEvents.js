@@ -1,7 +1,8 @@
 import { chatEventSchema, messageSchema, parseInput, readMarkSchema } from '@rifqa/rules';
 import { createReader } from '../../access/chats.js';
+import { markRead } from './readMarks.js';
 import { createSendQueue } from './sendQueue.js';
-import { markRead, signalTyping } from './signals.js';
+import { signalTyping } from './typing.js';
 
 /** Returns the handlers of the events that a client can send, by event name. */
 export function createChatEventHandlers(services) {

@@ -1,6 +1,7 @@
 import { EXPLORE_LISTS, pageQuerySchema } from '@rifqa/rules';
+import { addLike, removeLike } from './likes.js';
 import { countEntries, LIST_NAMES, listEntries, markListSeen } from './lists.js';
-import { addLike, recordVisit, removeLike } from './signals.js';
+import { recordVisit } from './visits.js';
 
 const PATH = '/profiles/:profileId';
 

@@ -1,6 +1,6 @@
 import { withTransaction } from '../../database/database.js';
 import { updateProfile } from '../profiles/records.js';
-import { unpublishProfile } from '../profiles/unpublishProfile.js';
+import { markTakenDown } from '../profiles/unpublishProfile.js';
 import { cancelInvitation, lockInvitation, notifyCreator } from './invitations.js';
 
 export const confirmProfile = withTransaction(async (services, token) => {
@@ -10,11 +10,9 @@ export const confirmProfile = withTransaction(async (services, token) => {
   return invitation;
 });
 
-/** No route clears `isTakenDown`: the creator can only delete the profile. */
 export const takeDownProfile = withTransaction(async (services, token) => {
   const invitation = await lockInvitation(services, 'consent', token);
-  await updateProfile(services, invitation.profileId, { isTakenDown: true, isConfirmed: false });
-  await unpublishProfile(services, invitation.profileId);
+  await markTakenDown(services, invitation.profileId);
   await notifyCreator(services, invitation, 'profileTakenDown');
   return invitation;
 });

@@ -1,6 +1,6 @@
 import { CONSENT_VERSION, LIMITS } from '@rifqa/rules';
 import { PUBLIC } from '../../http/authorize.js';
-import { renderTemplate } from '../../templates.js';
+import { HTML_CONTENT_TYPE, renderTemplate } from '../../templates.js';
 import { getTranslator } from '../../translations.js';
 
 // A translation of a legal text needs a lawyer's review, so these pages have one language.
@@ -23,7 +23,7 @@ export async function registerLegalPages(app, { services }) {
   };
   for (const [path, templateName] of Object.entries(TEMPLATES_BY_PATH)) {
     app.get(path, PUBLIC, (request, reply) =>
-      reply.type('text/html; charset=utf-8').send(renderTemplate(templateName, data)),
+      reply.type(HTML_CONTENT_TYPE).send(renderTemplate(templateName, data)),
     );
   }
 }

@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 import { emailSchema, LIMITS, parseInput } from '@rifqa/rules';
 import dotenv from 'dotenv';
+import { systemClock } from '../../clock.js';
 import { createDatabase } from '../../database/database.js';
 import { migrateDatabase } from '../../database/migrate.js';
 import { createLogger } from '../../logger.js';
@@ -58,7 +59,7 @@ async function runCommand(args) {
   await migrateDatabase(databaseUrl);
   const db = createDatabase(databaseUrl, createLogger('error'));
   try {
-    const message = await ACTIONS[actionName]({ db, clock: { now: () => new Date() } }, email);
+    const message = await ACTIONS[actionName]({ db, clock: systemClock }, email);
     process.stdout.write(`${message}\n`);
   } finally {
     await db.pool.end();

@@ -1,12 +1,14 @@
 import { ERROR_STATUSES } from '@rifqa/rules';
 import { PUBLIC } from '../../http/authorize.js';
 import { toRefusal } from '../../http/errors.js';
+import { HTML_CONTENT_TYPE } from '../../templates.js';
 import { sendBytes } from '../media/sendBytes.js';
 import { viewMedia } from './consoleMedia.js';
+import { getCsrfSubject, registerConsoleGuards } from './guards.js';
 import { registerLogPages } from './logPages.js';
 import { renderConsolePage } from './rendering.js';
 import { registerReportPages } from './reportPages.js';
-import { getCsrfSubject, registerConsoleGuards, registerSignInPages } from './signInPages.js';
+import { registerSignInPages } from './signInPages.js';
 import { registerSuspensionPages } from './suspensionPages.js';
 import { registerVerificationPages } from './verificationPages.js';
 
@@ -27,7 +29,7 @@ export async function registerConsolePages(app, { services }) {
     // A request that an outer hook refused has no parsed cookies.
     const csrfToken = request.cookies && this.generateCsrf({ userInfo: getCsrfSubject(request) });
     const html = await renderConsolePage(services, request, { name, data: { ...data, csrfToken } });
-    return this.type('text/html; charset=utf-8').send(html);
+    return this.type(HTML_CONTENT_TYPE).send(html);
   });
 
   app.setErrorHandler((error, request, reply) => {

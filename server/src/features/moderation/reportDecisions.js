@@ -2,8 +2,7 @@ import sql from 'sql-template-tag';
 import { lockAccounts } from '../../access/accounts.js';
 import { withTransaction } from '../../database/database.js';
 import { setPhotos } from '../profiles/editProfile.js';
-import { updateProfile } from '../profiles/records.js';
-import { unpublishProfile } from '../profiles/unpublishProfile.js';
+import { markTakenDown } from '../profiles/unpublishProfile.js';
 import { appendLogEntry } from './auditLog.js';
 import { requireReport } from './reportQueue.js';
 import { suspendAccount } from './suspensions.js';
@@ -16,8 +15,7 @@ const ACTIONS = {
     isAvailable: ({ reason, profile }) => reason === 'no_consent' && isPublished(profile),
     // The creator gets no email, because it would reveal who reported the profile.
     async applyDecision(services, { profile }) {
-      await updateProfile(services, profile.id, { isTakenDown: true, isConfirmed: false });
-      await unpublishProfile(services, profile.id);
+      await markTakenDown(services, profile.id);
       return [{ subjectId: profile.id }];
     },
   },

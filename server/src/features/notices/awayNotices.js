@@ -1,7 +1,7 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { withTransaction } from '../../database/database.js';
-import { buildUnreadCondition } from '../chats/signals.js';
+import { buildUnreadCondition } from '../chats/readMarks.js';
 import { queueNotice } from './noticeEmails.js';
 import { updateActivityTimestamp } from './presence.js';
 

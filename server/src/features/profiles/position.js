@@ -1,5 +1,3 @@
-import { addMilliseconds, HOUR_MS } from '@rifqa/rules';
-import sql from 'sql-template-tag';
 import { lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
@@ -22,9 +20,3 @@ export const setPosition = withTransaction(async (services, ownProfile, devicePo
   }
   await updateProfile(services, profile.id, resolvePosition(devicePosition, profile.city));
 });
-
-export async function recordActivity({ db, clock }, profileId) {
-  await db.execute(sql`
-    update profile_activity set last_active_at = ${clock.now()}
-    where profile_id = ${profileId} and last_active_at <= ${addMilliseconds(clock.now(), -HOUR_MS)}`);
-}

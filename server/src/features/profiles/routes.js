@@ -7,9 +7,10 @@ import {
   visibilitySchema,
 } from '@rifqa/rules';
 import { object } from 'yup';
+import { recordActivity } from './activity.js';
 import { createProfile } from './createProfile.js';
 import { editDetails, setPhotos, setVisibility } from './editProfile.js';
-import { recordActivity, setPosition } from './position.js';
+import { setPosition } from './position.js';
 import { getMemberProfile, getProfileDetail } from './relations.js';
 
 const memberQuerySchema = object({ chatId: field.id() });

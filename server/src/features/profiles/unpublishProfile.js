@@ -7,6 +7,7 @@ import { cancelInvitation, INVITATION_KINDS } from '../family/invitations.js';
 import { cancelInterests } from '../interests/states.js';
 import { resetVerification } from '../verification/attempts.js';
 import { endWaliLinks } from '../wali/links.js';
+import { updateProfile } from './records.js';
 
 /** Ends everything in progress for a profile that is being deleted or taken down. */
 export async function unpublishProfile(services, profileId) {
@@ -17,4 +18,10 @@ export async function unpublishProfile(services, profileId) {
   for (const kind of INVITATION_KINDS) await cancelInvitation(services, profileId, kind);
   await publishProfileChats(services, [profileId]);
   await publishProfileRemoval(services, [profileId]);
+}
+
+/** No route clears `isTakenDown`: the creator can only delete the profile. */
+export async function markTakenDown(services, profileId) {
+  await updateProfile(services, profileId, { isTakenDown: true, isConfirmed: false });
+  await unpublishProfile(services, profileId);
 }

@@ -1,5 +1,5 @@
 import { StatusBar } from 'react-native';
-import { ErrorBar, AbsoluteFill, Flex, Footer, LatticeGradient, Mark } from '../../../components';
+import { AbsoluteFill, ErrorBar, Flex, Footer, LatticeGradient, Mark } from '../../../components';
 
 /** Shows no words unless there is an `error`, since the language may still be loading. */
 export const Splash = ({ error, onRetry }) => (

@@ -1,6 +1,5 @@
 import { SECOND_MS, verificationCodeSchema } from '@rifqa/rules';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import {
   Button,
   Center,
@@ -10,11 +9,11 @@ import {
   ScreenHeader,
   ScrollScreen,
   showBanner,
+  Spinner,
   Text,
 } from '../../../components';
 import { useAction, useLocale, useSchemaForm, useServices } from '../../../hooks';
 import { isTransient } from '../../../services/refusals';
-import { colors } from '../../../theme';
 import { useAccount } from '../../session';
 import { ChangeEmailSheet } from '../components/ChangeEmailSheet';
 import { CodeField } from '../components/CodeField';
@@ -82,9 +81,7 @@ export function VerifyEmail() {
         </Text>
       </Center>
       <CodeField form={form} />
-      {form.isSubmitting && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.rose} />
-      )}
+      {form.isSubmitting && <Spinner />}
       {form.submitError && <ErrorBar error={form.submitError} onRetry={form.submit} />}
       {isChangingEmail && (
         <ChangeEmailSheet email={email} onClose={() => setIsChangingEmail(false)} />

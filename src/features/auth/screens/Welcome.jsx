@@ -11,7 +11,7 @@ import {
   LatticeGradient,
   LightStatusBar,
   Text,
-  Touchable,
+  TouchableRow,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../../theme';
@@ -19,9 +19,7 @@ import { LanguageSheet } from '../../session';
 import { Lantern } from '../components/Lantern';
 import { Logo } from '../components/Logo';
 
-const LanguageButton = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
+const LanguageButton = styled(TouchableRow)`
   align-self: flex-end;
   gap: 6px;
   min-height: ${TOUCH_TARGET}px;

@@ -7,7 +7,7 @@ import {
   IconButton,
   Row,
   Text,
-  Touchable,
+  TouchableRow,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, spacing } from '../../../theme';
@@ -20,10 +20,8 @@ const HeaderRow = styled(Row)`
   padding-start: ${spacing.xs}px;
 `;
 
-const PartnerButton = styled(Touchable)`
+const PartnerButton = styled(TouchableRow)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
   gap: 10px;
 `;
 

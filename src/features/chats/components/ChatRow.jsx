@@ -1,4 +1,3 @@
-import { isBlank, SECOND_MS } from '@rifqa/rules';
 import styled from 'styled-components/native';
 import {
   Avatar,
@@ -7,20 +6,14 @@ import {
   Icon,
   Row,
   Text,
-  Touchable,
+  TouchableRow,
   UserText,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { MemberName } from '../../members';
-import { useDraft, useOutboxEntries } from '../useChats';
-import { describeEnding } from './ClosedNotice';
+import { useChatPreview } from '../useChatPreview';
 
-const ICONS_BY_MESSAGE_TYPE = { photo: 'image', voice: 'mic' };
-
-const Frame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+const Frame = styled(TouchableRow)`
   padding: 12px 0;
 `;
 
@@ -29,45 +22,10 @@ const Time = styled(Text)`
   flex-shrink: 0;
 `;
 
-function usePreview(chat, wardName) {
-  const { t, formatDuration, formatFacts } = useLocale();
-  const unsentEntry = useOutboxEntries(chat.profileId, chat.id).at(-1);
-  const draft = useDraft(chat);
-
-  function describeContent({ type, text, notice, durationSec }) {
-    if (type === 'notice') return t(`chat.notices.${notice}`);
-    if (type === 'photo') return t('photos.photo');
-    if (type === 'text') return text;
-    return formatFacts([t('voice.note'), durationSec && formatDuration(durationSec * SECOND_MS)]);
-  }
-
-  if (unsentEntry && !wardName) {
-    const text = describeContent(unsentEntry);
-    return unsentEntry.status === 'failed'
-      ? { icon: 'alert-circle', color: 'danger', text: formatFacts([t('chat.notSent'), text]) }
-      : { icon: 'time-outline', text: formatFacts([t('chat.waiting'), text]) };
-  }
-  if (chat.state === 'ended') {
-    return { icon: 'lock-closed', text: describeEnding(t, chat, wardName) };
-  }
-  if ((draft.voiceNote || !isBlank(draft.text)) && !wardName) {
-    const text = draft.voiceNote
-      ? describeContent({ ...draft.voiceNote, type: 'voice' })
-      : draft.text;
-    return { icon: 'create-outline', color: 'deepRose', text };
-  }
-
-  const { type, senderProfileId } = chat.lastMessage;
-  const text = describeContent(chat.lastMessage);
-  return type === 'text' && senderProfileId === chat.profileId
-    ? { sender: t('chats.sender', { name: wardName ?? t('common.you') }), text }
-    : { icon: ICONS_BY_MESSAGE_TYPE[type], text };
-}
-
 /** A row of the chats list. The wali view passes `wardName`. */
 export function ChatRow({ chat, wardName, onPress }) {
   const { t, formatTimeOrDay } = useLocale();
-  const preview = usePreview(chat, wardName);
+  const preview = useChatPreview(chat, wardName);
   const isUnread = chat.unreadCount > 0;
   const color = preview.color ?? (isUnread ? 'text' : 'textSecondary');
   const lineProps = {

@@ -2,8 +2,8 @@ import { countCharacters, isBlank, LIMITS } from '@rifqa/rules';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {
-  Column,
   AbsoluteFill,
+  Column,
   Flex,
   IconButton,
   Row,
@@ -17,8 +17,9 @@ import { PermissionSheet } from '../../media';
 import { isTooLong } from '../store/drafts';
 import { useComposer } from '../useComposer';
 import { useVoiceRecorder } from '../useVoiceRecorder';
+import { GradientIcon } from './GradientIcon';
 import { PhotoSender } from './PhotoSender';
-import { GradientIcon, RecordButton } from './RecordButton';
+import { RecordButton } from './RecordButton';
 import { RecordingBar } from './RecordingBar';
 import { VoiceDraft } from './VoiceDraft';
 

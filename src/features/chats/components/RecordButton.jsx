@@ -2,19 +2,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
-import { Center, getActivatableProps, getDirectionSign, Gradient, Icon } from '../../../components';
+import { Center, getActivatableProps, getDirectionSign, Icon } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii, shadows, SPRING } from '../../../theme';
+import { GradientIcon } from './GradientIcon';
 
 const CANCEL_DISTANCE = 110;
 const LOCK_DISTANCE = 70;
-const CIRCLE_STYLE = {
-  width: 48,
-  height: 48,
-  borderRadius: 24,
-  alignItems: 'center',
-  justifyContent: 'center',
-};
 
 const LockHint = styled(Center)`
   position: absolute;
@@ -24,12 +18,6 @@ const LockHint = styled(Center)`
   border-radius: ${radii.pill}px;
   background-color: ${colors.surface};
 `;
-
-export const GradientIcon = ({ icon }) => (
-  <Gradient name="brand" style={CIRCLE_STYLE}>
-    <Icon name={icon} color="onColor" />
-  </Gradient>
-);
 
 /** Hold to record, slide along to cancel, slide up to lock. A tap records hands-free. */
 export function RecordButton({ recorder, isHeld, onStart }) {

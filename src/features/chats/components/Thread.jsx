@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import styled from 'styled-components/native';
-import { ErrorBar, Flex, PhotoViewer } from '../../../components';
-import { useIsOnline, useLocale, useServices } from '../../../hooks';
-import { colors, spacing } from '../../../theme';
+import { ErrorBar, Flex, PhotoViewer, Spinner } from '../../../components';
+import { useIsOnline, useServices } from '../../../hooks';
+import { spacing } from '../../../theme';
 import { useThreadRows } from '../useThreadRows';
 import { MessageList } from './MessageList';
 
@@ -17,7 +16,6 @@ const HistoryStatus = styled.View`
 `;
 
 export function Thread({ scope, chat, wardName }) {
-  const { t } = useLocale();
   const { chats } = useServices();
   const isOnline = useIsOnline();
   const { rows, isPartial } = useThreadRows(scope, chat);
@@ -44,9 +42,7 @@ export function Thread({ scope, chat, wardName }) {
         onViewPhoto={setViewedUri}
       />
       <HistoryStatus>
-        {history.isPending && (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.rose} />
-        )}
+        {history.isPending && <Spinner />}
         {history.error && isOnline && <ErrorBar error={history.error} onRetry={loadOlder} />}
       </HistoryStatus>
       {viewedUri && (

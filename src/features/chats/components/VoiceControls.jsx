@@ -1,6 +1,6 @@
 import { LIMITS, SECOND_MS } from '@rifqa/rules';
 import { useState } from 'react';
-import { ActivityIndicator, I18nManager } from 'react-native';
+import { I18nManager } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -10,11 +10,12 @@ import {
   getAdjustableProps,
   IconButton,
   Row,
+  Spinner,
   Text,
   useScrubGesture,
 } from '../../../components';
 import { useAction, useLocale, useServices } from '../../../hooks';
-import { colors, TOUCH_TARGET } from '../../../theme';
+import { TOUCH_TARGET } from '../../../theme';
 import { getMessageKey } from '../store/messageKey';
 import { Waveform } from './Waveform';
 
@@ -57,7 +58,7 @@ export function VoiceControls({ message, isOnColor, children }) {
     <Row>
       {status === 'loading' ? (
         <ControlArea>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />
+          <Spinner color={color} />
         </ControlArea>
       ) : (
         <IconButton

@@ -1,19 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import {
-  Button,
-  EmptyState,
-  Heading,
-  Screen,
-  SearchInput,
-  TabHeader,
-  Text,
-} from '../../../components';
+import { EmptyState, Heading, Screen, SearchInput, TabHeader, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { matchesSearch } from '../../../i18n/matchesSearch';
 import { spacing } from '../../../theme';
 import { ProfileSwitchButton } from '../../family';
+import { BrowseButton } from '../../members';
 import { useActiveProfile } from '../../session';
 import { ChatRow } from '../components/ChatRow';
 import { ChatsPlaceholder } from '../components/ChatsPlaceholder';
@@ -48,11 +41,7 @@ export function Chats({ navigation }) {
         title={t('chats.emptyTitle')}
         message={t('chats.emptyMessage')}
       >
-        <Button
-          variant="soft"
-          label={t('discover.browse')}
-          onPress={() => navigation.navigate('Discover')}
-        />
+        <BrowseButton />
       </EmptyState>
     );
   }

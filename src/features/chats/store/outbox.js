@@ -6,7 +6,7 @@ import { ignoreError } from '../../../services/ignoreError';
 import { isTransient } from '../../../services/refusals';
 
 const STORAGE_KEY = 'outbox';
-export const RETRY_DELAY_MS = 2 * SECOND_MS;
+const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /**
  * Messages that the server has not acknowledged. An entry's `status` is `uploading`, `waiting`, or

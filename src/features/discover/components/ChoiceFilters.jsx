@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ChipGroup, ListRow, OptionSheet, useChoiceOptions } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { useActiveProfile } from '../../session';
-import { FilterPanel } from './RangeFilters';
+import { FilterPanel } from './FilterPanel';
 
 /** The options describe the people being searched for, who are of the other gender. */
 function useFilterOptions(field) {

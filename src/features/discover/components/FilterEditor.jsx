@@ -5,8 +5,9 @@ import { Button, Column, ErrorBar, Icon, ListRow, Sheet, SwitchRow } from '../..
 import { useLocale } from '../../../hooks';
 import { useActiveProfile } from '../../session';
 import { ChipFilter, SearchableFilter } from './ChoiceFilters';
+import { FilterPanel } from './FilterPanel';
 import { PaidFilters } from './PaidFilters';
-import { AgeFilter, DistanceFilter, FilterPanel } from './RangeFilters';
+import { AgeFilter, DistanceFilter } from './RangeFilters';
 
 const hasMoreFilters = ({
   prayers,

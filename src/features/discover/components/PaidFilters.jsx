@@ -7,7 +7,7 @@ import { UpgradeSheet } from '../../premium';
 import { useAccount } from '../../session';
 import { countActiveFilters } from '../activeFilters';
 import { SearchableFilter } from './ChoiceFilters';
-import { FilterPanel } from './RangeFilters';
+import { FilterPanel } from './FilterPanel';
 
 const LockedFilterPanel = styled(FilterPanel)`
   border-width: 1px;

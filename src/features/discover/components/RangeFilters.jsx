@@ -1,23 +1,18 @@
 import { LIMITS } from '@rifqa/rules';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { Column, SwitchRow, Slider, Text, Wrap } from '../../../components';
+import { Column, Slider, SwitchRow, Text, Wrap } from '../../../components';
 import { useLocale, usePlatform } from '../../../hooks';
 import { colors, radii } from '../../../theme';
 import { useAccount, useActiveProfile } from '../../session';
 import { listDistanceStepsKm, toDistance } from '../activeFilters';
+import { FilterPanel } from './FilterPanel';
 
 const DEFAULT_STEP_INDEX = 7;
 const MAP_STYLE = { height: 140, borderRadius: radii.button, overflow: 'hidden' };
 
 const CaptionRow = styled(Wrap)`
   justify-content: space-between;
-`;
-
-export const FilterPanel = styled.View`
-  padding: 0 14px;
-  border-radius: ${radii.control}px;
-  background-color: ${colors.page};
 `;
 
 const Caption = ({ label, valueText }) => (

@@ -11,7 +11,7 @@ import {
   Row,
   Tag,
   Text,
-  Touchable,
+  TouchableRow,
   Wrap,
 } from '../../../components';
 import { useLocale, useSheet } from '../../../hooks';
@@ -25,11 +25,8 @@ const Frame = styled(Card)`
   margin-bottom: 14px;
 `;
 
-const MemberButton = styled(Touchable)`
+const MemberButton = styled(TouchableRow)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
 `;
 
 function StateTags({ interest: { state, createdAt, expiresAt } }) {

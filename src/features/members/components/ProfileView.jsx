@@ -21,10 +21,10 @@ import {
 import { useLocale } from '../../../hooks';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { compareProfiles } from '../compareProfiles';
-import { ProfileComparison } from './ProfileComparison';
 import { LikeButton } from './LikeButton';
 import { CreatorLine } from './MemberLines';
 import { PhotoCarousel } from './PhotoCarousel';
+import { ProfileComparison } from './ProfileComparison';
 import { ProfileFacts } from './ProfileFacts';
 import { HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
 

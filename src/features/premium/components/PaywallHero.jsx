@@ -2,9 +2,9 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import styled from 'styled-components/native';
 import {
+  AbsoluteFill,
   BackButton,
   Center,
-  AbsoluteFill,
   Heading,
   Hero,
   Icon,

@@ -1,13 +1,10 @@
 import { PREMIUM_PLANS } from '@rifqa/rules';
 import styled from 'styled-components/native';
-import { Column, Flex, Icon, Text, Touchable } from '../../../components';
+import { Column, Flex, Icon, Text, TouchableRow } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { colors, radii, spacing } from '../../../theme';
 
-const PlanCard = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+const PlanCard = styled(TouchableRow)`
   padding: 12px ${spacing.md}px;
   border-radius: ${radii.card}px;
   border-width: 2px;

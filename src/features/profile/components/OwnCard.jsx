@@ -8,7 +8,7 @@ import {
   Row,
   Tag,
   Text,
-  Touchable,
+  TouchableRow,
   Wrap,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
@@ -17,10 +17,7 @@ import { describeRelation } from '../../family';
 import { CreatorLine, MemberName } from '../../members';
 import { getCompletion } from '../completion';
 
-const NextStepButton = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+const NextStepButton = styled(TouchableRow)`
   min-height: ${TOUCH_TARGET}px;
   margin: -8px 0;
 `;

@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import styled from 'styled-components/native';
-import { Column, FieldError, Flex, Icon, Sheet, Text, Touchable } from '../../../components';
+import { Column, FieldError, Flex, Icon, Sheet, Text, TouchableRow } from '../../../components';
 import { useLocale, usePlatform } from '../../../hooks';
 import { colors, radii } from '../../../theme';
 
 const INITIAL_AGE = 25;
 
-const Trigger = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
+const Trigger = styled(TouchableRow)`
   gap: 14px;
   min-height: 60px;
   padding: 8px 20px;

@@ -4,8 +4,8 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import {
-  Center,
   AbsoluteFill,
+  Center,
   getActivatableProps,
   Icon,
   Photo,

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import styled from 'styled-components/native';
 import {
   Card,
-  ConfirmSheet,
+  DiscardSheet,
   Heading,
   Notice,
   ScrollScreen,
@@ -96,11 +96,7 @@ export function EditProfile({ navigation }) {
         </Section>
       ))}
       {blockedAction && (
-        <ConfirmSheet
-          isDanger
-          title={t('profile.discardTitle')}
-          message={t('profile.discardMessage')}
-          confirmLabel={t('common.discard')}
+        <DiscardSheet
           onConfirm={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />

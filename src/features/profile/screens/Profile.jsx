@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { IconButton, Screen, TabHeader } from '../../../components';
+import { Screen, SettingsButton, TabHeader } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { ProfileChips } from '../../family';
@@ -8,17 +8,13 @@ import { useActiveProfile } from '../../session';
 import { OwnCard } from '../components/OwnCard';
 import { ProfileRows } from '../components/ProfileRows';
 
-export function Profile({ navigation }) {
+export function Profile() {
   const { t } = useLocale();
   const profile = useActiveProfile();
   return (
     <Screen background="page">
       <TabHeader title={t('tabs.Profile')}>
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <SettingsButton />
       </TabHeader>
       <ScrollView contentContainerStyle={{ gap: 14, padding: 20, paddingTop: spacing.xs }}>
         <ProfileChips />

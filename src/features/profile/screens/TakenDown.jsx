@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, EmptyState, IconButton, ScrollScreen, TabHeader } from '../../../components';
+import { Button, EmptyState, ScrollScreen, SettingsButton, TabHeader } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { ProfileSwitchButton } from '../../family';
 import { DeleteProfileSheet } from '../components/DeleteProfileSheet';
@@ -8,15 +7,10 @@ import { DeleteProfileSheet } from '../components/DeleteProfileSheet';
 /** Replaces every tab of a profile that its subject or a moderator took down. */
 export function TakenDown({ profile }) {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
   const header = (
     <TabHeader title={profile.firstName}>
-      <IconButton
-        icon="settings-outline"
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <SettingsButton />
       <ProfileSwitchButton />
     </TabHeader>
   );

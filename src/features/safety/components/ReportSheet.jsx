@@ -2,7 +2,7 @@ import { LIMITS, reportSchema } from '@rifqa/rules';
 import { useState } from 'react';
 import {
   CheckboxField,
-  ConfirmSheet,
+  DiscardSheet,
   OptionField,
   Sheet,
   showBanner,
@@ -58,16 +58,7 @@ export function ReportSheet({ member, path, chatId, canBlock, onBlock, onClose }
           characterLimit={LIMITS.reportLength}
         />
       </Sheet>
-      {isDiscarding && (
-        <ConfirmSheet
-          isDanger
-          title={t('profile.discardTitle')}
-          message={t('profile.discardMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
+      {isDiscarding && <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { Button, Wrap } from '../../../components';
 import { useLocale } from '../../../hooks';
-import { useOpenPage } from '../useAccount';
+import { useOpenPage } from '../useOpenPage';
 
 const Links = styled(Wrap)`
   justify-content: center;

@@ -4,6 +4,15 @@ import { createStore } from 'zustand/vanilla';
 import { ignoreError } from '../../../services/ignoreError';
 import { CACHE_PREFIX, createNamespace, LOCAL_PREFIX, removeKeys } from '../../../services/storage';
 
+/** Each of these refusals means that the cached account is stale. */
+const STALE_ACCOUNT_CODES = [
+  'email_unverified',
+  'account_suspended',
+  'profile_not_owned',
+  'profile_taken_down',
+  'premium_required',
+];
+
 const isAccount = value =>
   [value?.profiles, value?.wards, value?.awaitedHandovers].every(Array.isArray);
 
@@ -82,20 +91,9 @@ export function createSession({ api, platform }) {
       await endSession({ isExpired: false });
     },
 
-    /** Each of these refusals means that the account is not as the app last saw it. */
     handleRefusal({ code }) {
       if (code === 'unauthorized' && store.getState().token) endSession({ isExpired: true });
-      if (
-        [
-          'email_unverified',
-          'account_suspended',
-          'profile_not_owned',
-          'profile_taken_down',
-          'premium_required',
-        ].includes(code)
-      ) {
-        refreshAccount().catch(ignoreError);
-      }
+      if (STALE_ACCOUNT_CODES.includes(code)) refreshAccount().catch(ignoreError);
     },
   };
 }

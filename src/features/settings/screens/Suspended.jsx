@@ -1,4 +1,4 @@
-import { Button, EmptyState, ScrollScreen, Tag, Center } from '../../../components';
+import { Button, Center, EmptyState, ScrollScreen, Tag } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { useAccount } from '../../session';
 import { AccountActionRows } from '../components/AccountActionRows';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { Button, ErrorBar, AbsoluteFill } from '../../../components';
+import { AbsoluteFill, Button, ErrorBar } from '../../../components';
 import { useLocale, useServices } from '../../../hooks';
 import { colors, radii, spacing } from '../../../theme';
 import { CameraOverlay, PhotoReview } from '../../media';

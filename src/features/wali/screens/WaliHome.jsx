@@ -11,10 +11,10 @@ import {
   Heading,
   Hero,
   Icon,
-  IconButton,
   ListSection,
   Mark,
   Row,
+  SettingsButton,
   Text,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
@@ -104,15 +104,7 @@ export function WaliHome({ navigation }) {
                 {t('waliView.title')}
               </Text>
             </Flex>
-            {role === 'wali' && (
-              <IconButton
-                variant="plain"
-                color="onColor"
-                icon="settings-outline"
-                label={t('settings.title')}
-                onPress={() => navigation.navigate('Settings')}
-              />
-            )}
+            {role === 'wali' && <SettingsButton variant="plain" color="onColor" />}
           </Row>
           {wards.length > 0 && (
             <>

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   Flex,
-  IconButton,
   ProgressBar,
   ScreenHeader,
   ScrollScreen,
+  SettingsButton,
   SubmitButton,
   Text,
   TitleBlock,
@@ -42,13 +42,7 @@ export function Wizard({ navigation }) {
   const values = stepName === 'gender' ? { context: form.getValues('createdFor') } : subject;
   const position = t('wizard.position', { number: stepNumber || stepCount, total: stepCount });
   // An account's first wizard has no screen behind it, so its first step leads to Settings.
-  const settingsButton = isFirstStep && !navigation.canGoBack() && (
-    <IconButton
-      icon="settings-outline"
-      label={t('settings.title')}
-      onPress={() => navigation.navigate('Settings')}
-    />
-  );
+  const settingsButton = isFirstStep && !navigation.canGoBack() && <SettingsButton />;
 
   const header = (
     <ScreenHeader leading={settingsButton} onBack={goBack}>

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { toCalendarDate } from '@rifqa/rules';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -7,7 +8,6 @@ import { Column } from '../../../components/layout';
 // The pickers run in UTC, so neither the phone's time zone nor its history can shift a date.
 const TIME_ZONE = 'UTC';
 const parseDate = calendarDate => new Date(`${calendarDate}T00:00:00Z`);
-const formatDate = date => date.toISOString().slice(0, 10);
 
 function getPickerOptions({ minimum, maximum }) {
   return {
@@ -40,7 +40,7 @@ function DateSpinner({
         locale={`${locale}@calendar=gregorian`}
         accessibilityLabel={label}
         style={styles.spinner}
-        onValueChange={(event, date) => setSelectedDate(formatDate(date))}
+        onValueChange={(event, date) => setSelectedDate(toCalendarDate(date))}
       />
       <Button label={confirmLabel} onPress={() => onConfirm(selectedDate)} />
     </Column>
@@ -61,7 +61,7 @@ function DateDialog(props) {
       value: parseDate(value ?? initialValue),
       startOnYearSelection: true,
       positiveButton: { label: confirmLabel },
-      onValueChange: (event, date) => latestProps.current.onConfirm(formatDate(date)),
+      onValueChange: (event, date) => latestProps.current.onConfirm(toCalendarDate(date)),
       onDismiss: () => latestProps.current.onDismiss(),
       onError: () => latestProps.current.onDismiss(),
     });

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { assertIsMember, assertIsOpen, requireReadableChat } from '../../access/chats.js';
+import { requireReadableChat } from '../../access/chats.js';
 import { publishEvents } from '../../realtime/eventChannel.js';
 import { getAudience } from './events.js';
 
@@ -22,13 +22,4 @@ export async function markRead(services, reader, { chatId, readAt }) {
   if (!mark) return;
   const accountIds = reader.isWali ? [reader.accountId] : getAudience(chat);
   await publishEvents(services, [{ accountIds, event: 'chat.read', data: mark }]);
-}
-
-export async function signalTyping(services, reader, chatId) {
-  const chat = await requireReadableChat(services, reader, chatId);
-  assertIsMember(chat, reader);
-  assertIsOpen(chat);
-  const accountIds = [chat.womanAccountId, chat.manAccountId].filter(id => id !== reader.accountId);
-  const data = { chatId, profileId: reader.profileId };
-  await publishEvents(services, [{ accountIds, event: 'chat.typing', data }]);
 }
