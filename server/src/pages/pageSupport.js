@@ -44,7 +44,12 @@ export async function registerPageSupport(app, { settings }) {
 
   app.setErrorHandler((error, request, reply) => {
     const refusal = toRefusal(error, request.log);
-    return reply.sendPage({ name: 'problem', refusal });
+    // A repeated submission finds its link used, although the first one succeeded.
+    const page =
+      refusal.code === 'link_invalid'
+        ? { name: 'invalidLink', showsStoreLinks: true }
+        : { name: 'problem' };
+    return reply.sendPage({ ...page, refusal });
   });
 }
 

@@ -4,7 +4,13 @@ import { describe, expect, test } from 'vitest';
 import { findTablesContaining } from '../../support/databaseSearch.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import { openUrl, submitForm, uploadImage } from '../../support/memberActions.js';
-import { createAccount, generateEmail, PASSWORD, signUp } from '../../support/members.js';
+import {
+  addProfile,
+  createAccount,
+  generateEmail,
+  PASSWORD,
+  signUp,
+} from '../../support/members.js';
 import { countOutcomes, expectRefusal, startConcurrently } from '../../support/refusals.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
@@ -80,10 +86,19 @@ describe('sign-up', () => {
     expect(await isVerified(stranger)).toBe(false);
   });
 
+  test('when repeated, is verified by the first email', async () => {
+    const { account, link } = await startSignUp();
+    const repeatedSignUp = await signUp(server, { email: account.email });
+    await submitForm(server, link);
+    expect(await isVerified(repeatedSignUp)).toBe(true);
+  });
+
   test('verifies one of several concurrent sign-ups of an address', async () => {
     const email = generateEmail();
     const signUps = [];
-    for (let index = 0; index < 4; index += 1) signUps.push(await startSignUp({ email }));
+    for (let index = 0; index < 4; index += 1) {
+      signUps.push(await startSignUp({ email, password: `password ${index}` }));
+    }
     const requests = signUps.map(({ account, code }) => submitCode(account, code));
     expect(await countOutcomes(requests)).toEqual({ ok: 1, link_invalid: 3 });
   });
@@ -115,6 +130,16 @@ describe('the code', () => {
 });
 
 describe('the link', () => {
+  test('cancels an account that has a profile only after a confirmation', async () => {
+    const { account, link } = await startSignUp();
+    await submitForm(server, link);
+    await addProfile(account);
+    await submitForm(server, `${link}/cancel`);
+    expect(await isVerified(account)).toBe(true);
+    await submitForm(server, `${link}/cancel?isConfirmed=true`);
+    await expectRefusal(account.get('/auth/me'), 'unauthorized');
+  });
+
   test('changes nothing on HEAD and GET, and verifies on POST', async () => {
     const { account, link } = await startSignUp();
     await createHttpClient(server).send('HEAD', link);

@@ -3,6 +3,7 @@ import { PUBLIC } from '../../http/authorize.js';
 import { NEW_PASSWORD_FIELD, PASSWORD_CONFIRMATION_FIELD } from '../../pages/formFields.js';
 import { handleForm } from '../../pages/pageSupport.js';
 import { deleteAccount } from '../deletion/deleteAccount.js';
+import { listOwnProfiles } from '../profiles/ownProfiles.js';
 import { requireTokenAccount } from './emailTokens.js';
 import { setPassword } from './passwords.js';
 import { markEmailVerified } from './signUp.js';
@@ -33,8 +34,17 @@ export async function registerAccountPages(app, { services }) {
     });
   });
 
-  app.post('/verify/:token/cancel', PUBLIC, async ({ params }, reply) => {
+  app.post('/verify/:token/cancel', PUBLIC, async ({ params, query }, reply) => {
     const account = await requireTokenAccount(services, 'verifyEmail', params.token);
+    // The page can stay open while the account is in use, so one tap must not erase a profile.
+    if (!query.isConfirmed && (await listOwnProfiles(services, account)).length > 0) {
+      return reply.sendPage({
+        name: 'confirmDeletion',
+        language: account.language,
+        values: { email: account.email },
+        forms: [{ action: '?isConfirmed=true', button: 'deleteAccount' }],
+      });
+    }
     await deleteAccount(services, account.id);
     return reply.sendPage({ name: 'signUpCancelled', language: account.language });
   });

@@ -16,17 +16,22 @@ const openSession = withTransaction(async (services, account, device) => {
   return createSession(services, account.id, device);
 });
 
+export async function findPendingSignUp({ db }, { email, password }) {
+  const pendingAccounts = await db.queryRows(sql`
+    select * from accounts where email = ${email} and not email_verified
+    order by created_at desc limit ${MAX_PENDING_CANDIDATES}`);
+  for (const account of pendingAccounts) {
+    if (await verifyPassword(account.passwordHash, password)) return account;
+  }
+  return null;
+}
+
 export async function signIn(services, { email, password, device }, ip) {
   await limitSignIn(services, email, ip);
   const verifiedAccount = await findVerifiedAccount(services, email);
-  const pendingAccounts = await services.db.queryRows(sql`
-    select id, password_hash from accounts where email = ${email} and not email_verified
-    order by created_at desc limit ${MAX_PENDING_CANDIDATES}`);
-
-  for (const account of [verifiedAccount, ...pendingAccounts]) {
-    if (await verifyPassword(account?.passwordHash, password)) {
-      return openSession(services, account, device);
-    }
-  }
-  throw new Refusal('credentials_incorrect');
+  const account = (await verifyPassword(verifiedAccount?.passwordHash, password))
+    ? verifiedAccount
+    : await findPendingSignUp(services, { email, password });
+  if (!account) throw new Refusal('credentials_incorrect');
+  return openSession(services, account, device);
 }

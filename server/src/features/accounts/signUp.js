@@ -9,6 +9,7 @@ import { generateCode } from '../../security/tokens.js';
 import { assertEmailNotBarred, findVerifiedAccount, insertAccount } from './accounts.js';
 import { issueEmailToken } from './emailTokens.js';
 import { createSession } from './sessions.js';
+import { findPendingSignUp } from './signIn.js';
 
 const hashCode = ({ keyring }, account, code) =>
   keyring.hash('code', `${account.id} ${account.email} ${code}`);
@@ -27,10 +28,14 @@ async function sendVerificationEmail(services, account) {
 
 export async function signUp(services, { email, password, language, units, device }, ip) {
   await limitEmailRequest(services, email, ip);
+  // A retry after a lost response must continue the sign-up whose email is already on its way.
+  const pendingAccount = await findPendingSignUp(services, { email, password });
   // Outside the transaction, so that no database connection waits for the password's hash.
-  const account = await insertAccount(services, { email, password, language, units });
+  const account =
+    pendingAccount ?? (await insertAccount(services, { email, password, language, units }));
   return runInTransaction(services, async transaction => {
-    await sendVerificationEmail(transaction, account);
+    const waitSeconds = await getResendWaitSeconds(transaction, account.id);
+    if (waitSeconds === 0) await sendVerificationEmail(transaction, account);
     return createSession(transaction, account.id, device);
   });
 }
