@@ -75,6 +75,13 @@ describe('an away notice', () => {
     expect(await collectNotices(woman)).toEqual([]);
   });
 
+  test('counts an unread message that arrived while a socket was still open', async () => {
+    const { woman } = await createCouple(server);
+    await recordPresence(server.services, [woman.accountId]);
+    const [email] = await collectNotices(woman);
+    expect(email.text).toContain('1 new message');
+  });
+
   test('does not count an interest whose sender is suspended', async () => {
     const [man, woman] = await createPair(server);
     await sendInterest(man, woman);
@@ -115,6 +122,13 @@ describe("a wali's emails", () => {
     await prepareWali(wali);
     return { man, wali, chatId: await startChat(man, woman) };
   }
+
+  test('are not sent to a wali who runs the profile himself', async () => {
+    const parent = await createWoman(server, { createdFor: 'daughter' });
+    await addWali(server, parent, { email: parent.email });
+    await startChat(await createMan(server), parent);
+    expect(await collectDigests(parent)).toEqual([]);
+  });
 
   test('announce a new chat without naming the suitor', async () => {
     const { wali } = await createSupervisedChat();

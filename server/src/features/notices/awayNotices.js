@@ -39,7 +39,9 @@ function findAwayAccounts({ db, clock }) {
       and (account_activity.account_id is null or (
         connected_at <= ${getTimeAgo(AWAY_AFTER_MS)}
         and notice_sent_at <= ${getTimeAgo(NOTICE_INTERVAL_MS)}
-        and occurred_at > greatest(connected_at, notice_sent_at)))
+        and occurred_at > notice_sent_at
+        -- A socket outlives the foreground, so only a read mark shows that a message was seen.
+        and (kind = 'message' or occurred_at > connected_at)))
     group by accounts.id
     having min(occurred_at) <= ${getTimeAgo(AWAY_AFTER_MS)}`);
 }

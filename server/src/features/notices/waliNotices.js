@@ -7,7 +7,9 @@ import { updateActivityTimestamp } from './presence.js';
 
 const NOTIFIED_WALIS = sql`
   wali_links join accounts
-    on accounts.id = wali_account_id and wali_links.state = 'active' and email_notices`;
+    on accounts.id = wali_account_id and wali_links.state = 'active' and email_notices
+  -- A wali who also runs the profile already gets its owner's notices.
+  join profiles ward on ward.id = ward_profile_id and ward.owner_account_id <> accounts.id`;
 
 export async function notifyWalisOfChat(services, ward) {
   const walis = await services.db.queryRows(sql`
