@@ -3,7 +3,6 @@ import { createChats, createVoicePlayer } from '../features/chats';
 import { createUploads } from '../features/media';
 import { createPurchases } from '../features/premium';
 import { createConnection } from '../services/connection';
-import { ignoreError } from '../services/ignoreError';
 import { persistQueries } from '../services/queryCache';
 import {
   CACHE_PREFIX,
@@ -27,7 +26,10 @@ export async function startAccountServices(appServices) {
   const uploads = createUploads({ api, platform });
   const [chats, preferences, wizardDraft, stopPersisting] = await Promise.all([
     createChats({ account, api, connection, uploads, files, cache, local }),
-    loadPersistedStore(local, 'preferences', { activeProfileId: null, hasSentPhotoByProfile: {} }),
+    loadPersistedStore(local, 'preferences', {
+      activeProfileId: null,
+      hasSeenBlurNoticeByProfile: {},
+    }),
     loadPersistedStore(local, 'wizard', {}),
     persistQueries(queryClient, cache),
   ]);
@@ -52,7 +54,6 @@ export async function startAccountServices(appServices) {
     local.close,
     () => queryClient.clear(),
   ];
-  if (account.role === 'member') services.purchases.resubmitEntitlements().catch(ignoreError);
 
   return { services, stop: () => stopFunctions.forEach(stop => stop()) };
 }

@@ -5,7 +5,7 @@ import { createApi } from '../services/api';
 import { createConnectivity } from '../services/connectivity';
 import { ignoreError } from '../services/ignoreError';
 import { createInitialUrlReader } from '../services/initialUrl';
-import { createQueryClient, invalidateAll } from '../services/queryCache';
+import { createQueryClient } from '../services/queryCache';
 
 /** The services that last as long as the app runs, whoever is signed in. */
 export function createAppServices(platform) {
@@ -41,6 +41,6 @@ export function createAppServices(platform) {
     restoreLanguage,
     takeInitialUrl: createInitialUrlReader(),
     navigationRef: createNavigationContainerRef(),
-    refreshQueries: () => invalidateAll(queryClient),
+    refreshQueries: () => queryClient.invalidateQueries(),
   };
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, SOCKET_CLOSE_CODES } from '@rifqa/rules';
 import { refreshInterests } from '../features/interests';
-import { removeMembers } from '../features/members';
+import { reloadMember, removeMembers } from '../features/members';
 import { refreshPositions } from '../features/profile';
 import { getProfilePath } from '../features/session';
 import { watchForeground } from '../hooks/useIsForeground';
@@ -11,7 +11,9 @@ import { invalidatePath, reloadAll } from '../services/queryCache';
 export function startLiveUpdates(services) {
   const { api, session, connection, connectivity, queryClient, chats, refreshQueries } = services;
   const { events } = connection;
-  const refreshAccount = () => session.refreshAccount().catch(ignoreError);
+  // After a failure the account is stale. Reconnecting retries, with the connection's backoff.
+  const refreshAccount = () =>
+    session.refreshAccount().catch(() => connection.isReady() && connection.restart());
   const listPublishedProfiles = () =>
     (session.store.getState().account?.profiles ?? []).filter(profile => !profile.isTakenDown);
   let activityReportedAtMs = 0;
@@ -22,6 +24,11 @@ export function startLiveUpdates(services) {
     await Promise.all(profiles.map(profile => api.post(`${getProfilePath(profile.id)}/activity`)));
     activityReportedAtMs = Date.now();
     await refreshPositions(services, profiles);
+  }
+
+  function sendPendingUpdates() {
+    reportActivity().catch(ignoreError);
+    services.purchases.resubmitEntitlements().catch(ignoreError);
   }
 
   function handleAccountChange({ account }, { account: previous }) {
@@ -44,7 +51,7 @@ export function startLiveUpdates(services) {
     connectivity.reportReachability(true);
     refreshAccount();
     refreshQueries();
-    reportActivity().catch(ignoreError);
+    sendPendingUpdates();
   });
   // `GET /auth/me` distinguishes an expired session, a suspension and an unreachable server.
   events.on('closed', ({ closeCode, wasReady }) => {
@@ -58,6 +65,7 @@ export function startLiveUpdates(services) {
     }
   });
   events.on('interest.updated', handleInterestChange);
+  events.on('profile.changed', ({ profileId }) => reloadMember(queryClient, profileId));
   events.on('profiles.removed', ({ profileIds }) => removeMembers(queryClient, profileIds));
 
   const stopFunctions = [
@@ -67,7 +75,7 @@ export function startLiveUpdates(services) {
     ),
     watchForeground(() => {
       connection.resume();
-      reportActivity().catch(ignoreError);
+      sendPendingUpdates();
     }),
   ];
   const { account } = session.store.getState();

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { ignoreError } from '../services/ignoreError';
 import { toQueryKey, truncateLists } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
@@ -43,6 +43,18 @@ export function useApiList(path, options) {
     // The server refuses a cursor from before a change of position or filters.
     if (error?.code === 'cursor_invalid') await refresh();
   }
+
+  // A reconnection refetches only the loaded pages, and the list does not report its end again.
+  const needsNextPage = useRef(false);
+  const { fetchNextPage, isSuccess } = query;
+  useEffect(() => {
+    if (isFetchNextPageError) {
+      needsNextPage.current = true;
+    } else if (needsNextPage.current && isSuccess && !isFetching) {
+      needsNextPage.current = false;
+      fetchNextPage();
+    }
+  }, [isFetchNextPageError, isSuccess, isFetching, fetchNextPage]);
 
   return {
     items,

@@ -35,12 +35,6 @@ const takePages = (data, pageCount) =>
 export const invalidatePath = (queryClient, path) =>
   queryClient.invalidateQueries({ queryKey: toQueryKey(path) });
 
-/** A list that was scrolled far is left alone: each of its pages would be fetched again in turn. */
-export const invalidateAll = queryClient =>
-  queryClient.invalidateQueries({
-    predicate: query => !(query.state.data?.pages?.length > MAX_PERSISTED_PAGES),
-  });
-
 /**
  * Applies `updateData` to every cached query under `path`. A fetch in progress would overwrite the
  * change with older data, so `updateData` runs again on its result and must be idempotent.

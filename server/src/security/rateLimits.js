@@ -13,6 +13,7 @@ export const RATE_LIMITS = {
   emailByRecipient: { maxHits: 30, windowMs: HOUR_MS },
   codeByEmail: { maxHits: 30, windowMs: DAY_MS },
   invitation: { maxHits: 10, windowMs: DAY_MS },
+  unblur: { maxHits: 10, windowMs: HOUR_MS },
   profileCreation: { maxHits: 8, windowMs: DAY_MS },
   upload: { maxHits: 200, windowMs: HOUR_MS },
   report: { maxHits: 20, windowMs: DAY_MS },

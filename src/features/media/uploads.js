@@ -1,4 +1,5 @@
 import { LIMITS, MINUTE_MS, Refusal } from '@rifqa/rules';
+import PQueue from 'p-queue';
 import uuid from 'react-native-uuid';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -6,6 +7,9 @@ const JPEG_QUALITIES = [85, 70, 50];
 
 /** A stored file is `{fileName, mimeType}`. It stays on disk, so an upload can be retried. */
 export function createUploads({ api, platform: { files, images } }) {
+  // On a slow link, parallel uploads would share the bandwidth and all time out.
+  const uploadQueue = new PQueue({ concurrency: 1 });
+
   async function storeFile({ uri, mimeType }) {
     const fileName = `${uuid.v4()}.${mimeType.split(/[/;]/)[1]}`;
     await files.saveFile(fileName, uri);
@@ -37,5 +41,10 @@ export function createUploads({ api, platform: { files, images } }) {
     return key;
   }
 
-  return { storeFile, storePhoto, uploadFile, deleteFile: file => files.deleteFile(file.fileName) };
+  return {
+    storeFile,
+    storePhoto,
+    uploadFile: (...args) => uploadQueue.add(() => uploadFile(...args)),
+    deleteFile: file => files.deleteFile(file.fileName),
+  };
 }

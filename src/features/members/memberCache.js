@@ -26,6 +26,15 @@ export function updateMember(queryClient, { profilePath, memberId, changes }) {
   updateQueries(queryClient, `${profilePath}/members/${memberId}`, applyChanges);
 }
 
+/** Fetches again each cached list and profile that shows the member. */
+export function reloadMember(queryClient, memberId) {
+  const listCards = data => data.pages?.flatMap(page => page.items.map(getCard)) ?? [data];
+  queryClient.invalidateQueries({
+    predicate: ({ state: { data } }) =>
+      Boolean(data) && listCards(data).some(card => card.id === memberId),
+  });
+}
+
 /** Drops the members from every cached list, and from the counts of Explore. */
 export function removeCards(queryClient, memberIds) {
   const isMatch = item => memberIds.includes(getCard(item).id);

@@ -19,13 +19,18 @@ export function createPurchases({ api, session, billing }) {
     async buyPlan(productId) {
       const receipt = await billing.purchase(productId, { accountId: getAccount().id });
       await submitReceipts([receipt]).catch(error => {
-        throw isTransient(error) ? new Refusal('purchase_pending') : error;
+        // The store has charged by now, and the receipt is sent again on each reconnection.
+        const isPending = isTransient(error) || error.code === 'store_unavailable';
+        throw isPending ? new Refusal('purchase_pending') : error;
       });
     },
 
     restorePurchases: async () => submitReceipts(await billing.restore()),
 
     /** Completes a purchase that was interrupted before its receipt reached the server. */
-    resubmitEntitlements: async () => submitReceipts(await billing.entitlements()),
+    async resubmitEntitlements() {
+      const { role, isPremium } = getAccount();
+      if (role === 'member' && !isPremium) await submitReceipts(await billing.entitlements());
+    },
   };
 }

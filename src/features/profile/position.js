@@ -1,4 +1,4 @@
-import { calculateDistanceKm, Refusal } from '@rifqa/rules';
+import { calculateDistanceKm, isSelfRun, Refusal } from '@rifqa/rules';
 import { getProfilePath } from '../session';
 
 // Approximate positions jitter, and the server rate-limits position changes.
@@ -12,9 +12,14 @@ export async function readDevicePosition({ permissions, location }) {
     .catch(() => Promise.reject(new Refusal('position_unavailable')));
 }
 
-/** Updates each device-located profile, or resets it to its city without the permission. */
+/**
+ * Updates the owner's device-located profile, or resets it to its city without the permission. A
+ * relative's profile keeps its position when the creator travels.
+ */
 export async function refreshPositions({ api, platform: { permissions, location } }, profiles) {
-  const deviceLocatedProfiles = profiles.filter(profile => profile.locationSource === 'device');
+  const deviceLocatedProfiles = profiles.filter(
+    profile => profile.locationSource === 'device' && isSelfRun(profile),
+  );
   if (deviceLocatedProfiles.length === 0) return;
   const isAllowed = (await permissions.checkPermission('location')) === 'granted';
   const position = isAllowed ? await location.getApproximatePosition() : null;

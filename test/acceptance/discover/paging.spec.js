@@ -5,6 +5,7 @@ import {
   getVisibleText,
   holdRequests,
   pressButton,
+  setOffline,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import {
@@ -33,6 +34,19 @@ async function scrollToCard(page, number) {
 }
 
 const createRange = (first, length) => Array.from({ length }, (_, index) => first + index);
+
+test('a page that failed offline loads on reconnection', async ({ server, openPhone }) => {
+  const [man] = await Promise.all([createMan(server), createNumberedWomen(server, 21)]);
+  const page = await openPhone(man);
+  await expect(getCard(page, 'Nur').first()).toBeVisible();
+  await setOffline(page, true);
+  await scrollToCard(page, 19);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await setOffline(page, false);
+
+  await expect(getHeading(page, 'That is everyone for now')).toBeVisible();
+});
 
 test('three pages show each profile once, nearest first', async ({ server, openPhone }) => {
   const [man] = await Promise.all([createMan(server), createNumberedWomen(server, 45)]);

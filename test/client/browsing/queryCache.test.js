@@ -1,11 +1,6 @@
 import { Refusal, SECOND_MS } from '@rifqa/rules';
 import { beforeEach, expect, test, vi } from 'vitest';
-import {
-  createQueryClient,
-  invalidateAll,
-  persistQueries,
-  reloadAll,
-} from '../../../src/services/queryCache.js';
+import { createQueryClient, persistQueries, reloadAll } from '../../../src/services/queryCache.js';
 
 const queryKey = ['profiles', 'own', 'discover'];
 const LONG_LIST = { pages: Array(10).fill({ items: [] }), pageParams: Array(10).fill(null) };
@@ -46,11 +41,6 @@ test('a restart keeps data whose last fetch failed offline', async () => {
 test('a restart drops data that the server has since refused', async () => {
   await failFetch('profile_unavailable');
   expect(await getDataAfterRestart()).toBeUndefined();
-});
-
-test('invalidateAll leaves a long list alone', async () => {
-  await invalidateAll(queryClient);
-  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(false);
 });
 
 test('reloadAll shortens a long list and invalidates it', async () => {

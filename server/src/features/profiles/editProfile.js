@@ -2,6 +2,7 @@ import { Refusal } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { lockOwnProfile } from '../../access/profiles.js';
 import { withTransaction } from '../../database/database.js';
+import { publishProfileChange } from '../../realtime/accountEvents.js';
 import { consumeRateLimit } from '../../security/rateLimits.js';
 import { publishProfileChats } from '../chats/events.js';
 import { attachMedia, deleteMedia } from '../media/attachments.js';
@@ -48,6 +49,10 @@ export const setVisibility = withTransaction(async (services, ownProfile, change
   }
   await updateProfile(services, profile.id, { photosBlurred, isPaused });
   if (photosBlurred === profile.photosBlurred) return;
+
+  // Blurring is broadcast to every socket. Limiting the reverse bounds that and never refuses privacy.
+  if (photosBlurred) await publishProfileChange(services, profile.id);
+  else await consumeRateLimit(services, 'unblur', profile.id);
 
   // Blurring again must hide her from everyone, so no earlier reveal may survive the change.
   await services.db.execute(sql`

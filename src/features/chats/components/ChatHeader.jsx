@@ -1,3 +1,4 @@
+import { getCreatedBy } from '@rifqa/rules';
 import styled from 'styled-components/native';
 import {
   Avatar,
@@ -56,11 +57,23 @@ function PartnerStatus({ chat }) {
   );
 }
 
-export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
+function RelativeNotice({ member: { createdBy, isHandedOver, firstName, gender } }) {
+  const { t } = useLocale();
+  if (createdBy === 'self' || isHandedOver) return null;
+  return (
+    <NoticeRow $fill="page">
+      <Icon name="people-outline" size={17} color="textSecondary" />
+      <Text variant="small" color="textSecondary">
+        {t(`chat.writtenBy.${createdBy}`, { name: firstName, context: gender })}
+      </Text>
+    </NoticeRow>
+  );
+}
+
+/** The wali view passes its `ward`. */
+export function ChatHeader({ chat, ward, onOpenProfile, onOpenMenu }) {
   const { t } = useLocale();
   const { partner } = chat;
-  const isRelativeWriting =
-    partner.isAvailable && partner.createdBy !== 'self' && !partner.isHandedOver;
 
   return (
     <>
@@ -83,16 +96,11 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
         />
       </HeaderRow>
       {chat.isSupervised && <SupervisionNotice waliNames={chat.waliNames} />}
-      {isRelativeWriting && (
-        <NoticeRow $fill="page">
-          <Icon name="people-outline" size={17} color="textSecondary" />
-          <Text variant="small" color="textSecondary">
-            {t(`chat.writtenBy.${partner.createdBy}`, {
-              name: partner.firstName,
-              context: partner.gender,
-            })}
-          </Text>
-        </NoticeRow>
+      {partner.isAvailable && <RelativeNotice member={partner} />}
+      {ward && (
+        <RelativeNotice
+          member={{ ...ward, gender: 'female', createdBy: getCreatedBy(ward.createdFor) }}
+        />
       )}
     </>
   );

@@ -11,14 +11,20 @@ export function PhotoSender({ onSend, onClose }) {
   const { t } = useLocale();
   const { preferences } = useServices();
   const profile = useActiveProfile();
-  const hasSentPhoto = useStore(preferences, state => state.hasSentPhotoByProfile[profile.id]);
+  const hasSeenBlurNotice = useStore(
+    preferences,
+    state => state.hasSeenBlurNoticeByProfile[profile.id],
+  );
   const [photo, setPhoto] = useState(null);
 
   const send = useMutation({
     mutationFn: () => onSend(photo),
     onSuccess() {
       preferences.setState(state => ({
-        hasSentPhotoByProfile: { ...state.hasSentPhotoByProfile, [profile.id]: true },
+        hasSeenBlurNoticeByProfile: {
+          ...state.hasSeenBlurNoticeByProfile,
+          [profile.id]: profile.photosBlurred,
+        },
       }));
       onClose();
     },
@@ -29,7 +35,7 @@ export function PhotoSender({ onSend, onClose }) {
   }
   return (
     <PhotoReview title={t('chat.sendPhoto')} uri={photo.uri} onClose={onClose}>
-      {profile.photosBlurred && !hasSentPhoto && (
+      {profile.photosBlurred && !hasSeenBlurNotice && (
         <Notice icon="eye-outline" message={t('chat.photoIsClear')} />
       )}
       {send.error && <ErrorBar error={send.error} onRetry={send.mutate} />}

@@ -19,7 +19,7 @@ export function RevealButton({ chat }) {
 
   async function setReveal(isRevealed) {
     await api.put(`${profile.path}/chats/${chat.id}/reveal`, { isRevealed });
-    await chats.getSync(profile.id).reloadChat(chat.id);
+    chats.getSync(profile.id).patchChat(chat.id, { revealTo: isRevealed ? [chat.partner.id] : [] });
   }
 
   const hide = useAction(() => setReveal(false));

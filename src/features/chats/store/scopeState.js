@@ -19,7 +19,7 @@ const setThread = (state, chatId, messages) => ({
   threads: { ...state.threads, [chatId]: messages },
 });
 
-const patchChat = (state, chatId, changes) => ({
+export const patchChat = (state, chatId, changes) => ({
   ...state,
   chats: { ...state.chats, [chatId]: { ...state.chats[chatId], ...changes } },
 });

@@ -8,6 +8,7 @@ import {
   isFromOther,
   keepChats,
   mergeMessages,
+  patchChat,
   putChat,
 } from './scopeState';
 
@@ -132,6 +133,8 @@ export function createScopeSync({ scope, readerId, store, api, connection, onInc
     markRead: chatId => sendReadMark(chatId, getState().threads[chatId].at(-1).sentAt),
     handleEvent: (event, data) =>
       tasksByEvent[event] && enqueueTask(() => tasksByEvent[event](data)),
+    patchChat: (chatId, changes) =>
+      getState().chats[chatId] && updateState(patchChat, chatId, changes),
     reloadChat: chatId => enqueueTask(() => fetchChat(chatId)),
     loadOlder: chatId => fetchMessages(chatId, { before: getState().threads[chatId][0].sentAt }),
 

@@ -1,3 +1,4 @@
+import { calculateDistanceKm } from '@rifqa/rules';
 import styled from 'styled-components/native';
 import { CountBadge, Flex, Heading, IconButton, Row, Text } from '../../../components';
 import { useLocale } from '../../../hooks';
@@ -6,6 +7,9 @@ import { ProfileSwitchButton } from '../../family';
 import { useAccount, useActiveProfile } from '../../session';
 import { countActiveFilters, toDistance } from '../activeFilters';
 
+// Further from the profile's city than this, the search does not start there.
+const CITY_RADIUS_KM = 40;
+
 const HeaderRow = styled(Row)`
   padding: ${spacing.sm}px ${spacing.md}px ${spacing.xs}px;
 `;
@@ -13,14 +17,17 @@ const HeaderRow = styled(Row)`
 export function DiscoverHeader({ filters, onOpenFilters }) {
   const { t, formatDistance, formatFacts } = useLocale();
   const { units, isPremium } = useAccount();
-  const { context, firstName, city } = useActiveProfile();
+  const { context, firstName, city, position } = useActiveProfile();
   const count = filters ? countActiveFilters(filters, isPremium) : 0;
-  const area = filters?.maxKm
-    ? t('discover.within', {
-        city: city.name,
-        distance: formatDistance(toDistance(filters.maxKm, units)),
-      })
-    : t('discover.anywhere', { city: city.name });
+
+  function describeArea() {
+    const distance = filters.maxKm && formatDistance(toDistance(filters.maxKm, units));
+    if (calculateDistanceKm(position, city) > CITY_RADIUS_KM) {
+      return distance ? t('filters.within', { distance }) : t('filters.anywhere');
+    }
+    const values = { distance, city: city.name };
+    return distance ? t('discover.within', values) : t('discover.anywhere', values);
+  }
 
   return (
     <HeaderRow>
@@ -32,7 +39,7 @@ export function DiscoverHeader({ filters, onOpenFilters }) {
         <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
           {formatFacts([
             context && t('family.forName', { name: firstName }),
-            filters ? area : city.name,
+            filters ? describeArea() : city.name,
           ])}
         </Text>
       </Flex>

@@ -26,7 +26,7 @@ import { CreatorLine } from './MemberLines';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ProfileComparison } from './ProfileComparison';
 import { ProfileFacts } from './ProfileFacts';
-import { HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
+import { HEADER_HEIGHT, ProfileToolbar } from './ProfileToolbar';
 
 const LIKE_POSITION = { position: 'absolute', top: -30, end: 28 };
 const FOOTER_STYLE = [shadows.card, { backgroundColor: colors.surface }];
@@ -131,7 +131,7 @@ export function ProfileView({ query, card, viewer, footer, unavailableAction, on
           <Details query={query} viewer={viewer} />
         </Panel>
       </ScrollView>
-      <ProfileHeader member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
+      <ProfileToolbar member={member} isOverPhoto={isOverPhoto} onOpenMenu={onOpenMenu} />
       {footer && <Footer style={FOOTER_STYLE}>{footer}</Footer>}
     </Flex>
   );

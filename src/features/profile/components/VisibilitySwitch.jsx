@@ -8,7 +8,7 @@ export function VisibilitySwitch({ flag, ...props }) {
   const profile = useActiveProfile();
   const { run, isPending, input } = useAction(async isOn => {
     await api.patch(`${profile.path}/visibility`, { [flag]: isOn });
-    await session.refreshAccount();
+    session.patchProfile(profile.id, { [flag]: isOn });
   });
   return <SwitchRow isOn={isPending ? input : profile[flag]} onChange={run} {...props} />;
 }

@@ -23,6 +23,7 @@ export function createSession({ api, platform }) {
   const store = createStore(() => ({ token: null, account: null, isExpired: false }));
   let startedRefreshCount = 0;
   let appliedRefreshIndex = 0;
+  let deletedToken = null;
 
   async function refreshAccount() {
     const { token } = store.getState();
@@ -68,6 +69,15 @@ export function createSession({ api, platform }) {
         units: getDefaultUnits(device.getLocale().countryCode),
       }),
 
+    /** Applies a change that the server has confirmed, without depending on a second request. */
+    patchProfile(profileId, changes) {
+      const applyChanges = profile =>
+        profile.id === profileId ? { ...profile, ...changes } : profile;
+      store.setState(({ account }) => ({
+        account: account && { ...account, profiles: account.profiles.map(applyChanges) },
+      }));
+    },
+
     async restoreSession() {
       const token = await tokenStore.getToken();
       if (!token) return;
@@ -87,12 +97,18 @@ export function createSession({ api, platform }) {
     },
 
     async deleteAccount(password) {
-      await api.delete('/account', { data: { password } });
+      // If the response is lost, the next 401 means that the deletion succeeded.
+      deletedToken = store.getState().token;
+      await api.delete('/account', { data: { password } }).catch(error => {
+        if (error.code === 'password_incorrect') deletedToken = null;
+        throw error;
+      });
       await endSession({ isExpired: false });
     },
 
     handleRefusal({ code }) {
-      if (code === 'unauthorized' && store.getState().token) endSession({ isExpired: true });
+      const { token } = store.getState();
+      if (code === 'unauthorized' && token) endSession({ isExpired: token !== deletedToken });
       if (STALE_ACCOUNT_CODES.includes(code)) refreshAccount().catch(ignoreError);
     },
   };

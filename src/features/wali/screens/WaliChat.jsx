@@ -19,7 +19,8 @@ export function WaliChat({ navigation, route }) {
   const { t } = useLocale();
   const { wards } = useAccount();
   const chat = useChatState(WALI_SCOPE, state => state.chats[chatId]);
-  const wardName = wards.find(ward => ward.profileId === chat?.profileId)?.firstName;
+  const ward = wards.find(({ profileId }) => profileId === chat?.profileId);
+  const wardName = ward?.firstName;
   const sheet = useSheet();
   const openSheetName = chat && sheet.name;
 
@@ -48,6 +49,7 @@ export function WaliChat({ navigation, route }) {
         scope={WALI_SCOPE}
         chatId={chatId}
         wardName={wardName}
+        ward={ward}
         renderFooter={renderFooter}
         onOpenProfile={openProfile}
         onOpenMenu={() => sheet.open('menu')}

@@ -38,7 +38,7 @@ const Controls = styled(Row)`
 `;
 
 /** Floats over the photo, and becomes a bar with the name once the photo has scrolled away. */
-export function ProfileHeader({ member, isOverPhoto, onOpenMenu }) {
+export function ProfileToolbar({ member, isOverPhoto, onOpenMenu }) {
   const { t, formatName } = useLocale();
   const insets = useSafeAreaInsets();
   const opacityStyle = useAnimatedStyle(() => ({
