@@ -1,6 +1,6 @@
-import { fileURLToPath } from 'node:url';
 import { systemClock } from '../server/src/clock.js';
 import { migrateDatabase } from '../server/src/database/migrate.js';
+import { createPostgresMediaStore } from '../server/src/features/media/postgresMediaStore.js';
 import { createLogger } from '../server/src/logger.js';
 import { startServer } from '../server/src/server.js';
 import { parseSettings } from '../server/src/settings.js';
@@ -15,11 +15,9 @@ import {
 import { createDevRoutes } from './routes.js';
 import { isSeeded, seedDatabase } from './seed/index.js';
 import { createDevReceiptVerifier } from './standins/devReceiptVerifier.js';
-import { createDirectoryMediaStore } from './standins/directoryMediaStore.js';
 import { createMailbox } from './standins/mailbox.js';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
-const MEDIA_DIRECTORY = fileURLToPath(new URL('.media', import.meta.url));
 
 async function startDevelopment() {
   const databaseUrl = getDevDatabaseUrl();
@@ -40,7 +38,7 @@ async function startDevelopment() {
     clock: systemClock,
     logger: createLogger('warn'),
     mailer: mailbox,
-    createMediaStore: () => createDirectoryMediaStore(MEDIA_DIRECTORY),
+    createMediaStore: createPostgresMediaStore,
     receiptVerifiers: { dev: createDevReceiptVerifier() },
     plugins: [createDevRoutes(mailbox)],
   });

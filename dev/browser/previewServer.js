@@ -1,10 +1,19 @@
 import { fileURLToPath } from 'node:url';
-import { build, createServer, preview } from 'vite';
+import { build, createLogger, createServer, preview } from 'vite';
 
 const configFile = fileURLToPath(new URL('../../vite.config.mjs', import.meta.url));
 const HOST = '127.0.0.1';
 // Every path except `/preview/...` and `/`, which Vite redirects to `/preview/`.
 const API_PATHS = '^/(?!preview/|\\?|$)';
+
+// Vite would log a proxy error for each socket that a closing or offline page drops.
+const defaultLogger = createLogger('warn');
+const customLogger = {
+  ...defaultLogger,
+  error(message, options) {
+    if (!message.includes('ws proxy')) defaultLogger.error(message, options);
+  },
+};
 
 function createServerOptions({ port, apiUrl }) {
   return {
@@ -21,7 +30,11 @@ function createHandle(server) {
 
 /** Serves the preview from source, with hot reloading. Resolves to its origin `url` and `close`. */
 export async function startPreview({ port, apiUrl }) {
-  const server = await createServer({ configFile, server: createServerOptions({ port, apiUrl }) });
+  const server = await createServer({
+    configFile,
+    customLogger,
+    server: createServerOptions({ port, apiUrl }),
+  });
   return createHandle(await server.listen());
 }
 
@@ -44,10 +57,9 @@ const NO_COMPRESSION_PLUGIN = {
 /** Serves the output of `buildPreview`. Resolves to its origin `url` and `close`. */
 export async function serveBuiltPreview({ port, apiUrl }) {
   return createHandle(
-    // Vite would log a proxy error for each socket that a closing page drops.
     await preview({
       configFile,
-      logLevel: 'silent',
+      customLogger,
       plugins: [NO_COMPRESSION_PLUGIN],
       preview: createServerOptions({ port, apiUrl }),
     }),

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { createModerator } from '../../server/src/features/moderation/moderators.js';
 import { submitPublicReport } from '../../server/src/features/safety/reports.js';
+import { DatabaseSetupError } from '../database.js';
 import { seedChats, seedInteractions } from './activity.js';
 import { MODERATOR_LOGIN } from './logins.js';
 import { seedNamedMembers } from './namedMembers.js';
@@ -18,7 +19,18 @@ const MEMBER_COUNTS = {
   lahore: 14,
 };
 
-export const isSeeded = async ({ db }) => (await db.execute(sql`select from accounts limit 1`)) > 0;
+/** Accounts are seeded first and the moderator last, which exposes an interrupted run. */
+export async function isSeeded({ db }) {
+  const { hasAccounts, hasModerator, name } = await db.queryRow(sql`
+    select exists (select from accounts) as has_accounts,
+      exists (select from moderators) as has_moderator, current_database() as name`);
+  if (hasAccounts && !hasModerator) {
+    throw new DatabaseSetupError(
+      `The database ${name} is not fully seeded. Drop it, or set DATABASE_URL to another.`,
+    );
+  }
+  return hasAccounts;
+}
 
 /** `memberCounts` needs at least 20 members in all. Returns the named members. */
 export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
@@ -34,7 +46,6 @@ export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
     await seedInteractions(services, profile, others);
   }
 
-  await createModerator(services, MODERATOR_LOGIN);
   await seedSelfie(services, members.safiya);
   const report = {
     email: 'someone@rifqa.test',
@@ -43,5 +54,6 @@ export async function seedDatabase(services, memberCounts = MEMBER_COUNTS) {
     details: 'I think my sister made a profile of me.',
   };
   await submitPublicReport(services, report, '127.0.0.1');
+  await createModerator(services, MODERATOR_LOGIN);
   return members;
 }
