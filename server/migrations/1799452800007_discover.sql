@@ -39,3 +39,7 @@ create index profiles_discover_women on profiles
 create index profiles_discover_men on profiles
   using gist (unit_vector, birth_date, traits, recency_rank)
   where status = 'active' and gender <> 'female';
+
+-- Shows quickly that a combination of common traits matches nobody, which no subtree above can.
+create index profiles_discover_traits on profiles using gin (traits)
+  with (fastupdate = off) where status = 'active';

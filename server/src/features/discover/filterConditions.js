@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 const addPrefix = (prefix, codes) => codes.map(code => `${prefix}:${code}`);
 
 /** Returns a group of `profiles.traits` lexemes for each filter in use. A match has one of each. */
-function getTraitGroups(filters) {
+export function getTraitGroups(filters) {
   const createdFor = CHOICES.createdFor.filter(code =>
     filters.createdBy.includes(getCreatedBy(code)),
   );
@@ -25,6 +25,9 @@ function getTraitGroups(filters) {
 
 const formatTraitGroup = traits => `(${traits.map(trait => `'${trait}'`).join(' | ')})`;
 
+export const buildTraitCondition = filters =>
+  sql`member.traits @@ ${getTraitGroups(filters).map(formatTraitGroup).join(' & ')}::tsquery`;
+
 /** Returns the conditions on the `member` row for every filter in use but the distance. */
 export function buildFilterConditions(filters, now) {
   const conditions = [];
@@ -34,7 +37,6 @@ export function buildFilterConditions(filters, now) {
   if (filters.ageMax < LIMITS.filterAgeMax) {
     conditions.push(sql`member.birth_date > ${getLatestBirthDate(filters.ageMax + 1, now)}`);
   }
-  const traitQuery = getTraitGroups(filters).map(formatTraitGroup).join(' & ');
-  if (traitQuery) conditions.push(sql`member.traits @@ ${traitQuery}::tsquery`);
+  if (getTraitGroups(filters).length > 0) conditions.push(buildTraitCondition(filters));
   return conditions;
 }

@@ -1,11 +1,25 @@
-import { calculateDistanceKm, EARTH_RADIUS_KM } from '@rifqa/rules';
+import { calculateDistanceKm, EARTH_RADIUS_KM, LIMITS } from '@rifqa/rules';
 import sql, { join } from 'sql-template-tag';
 import { buildListedCondition } from '../../access/profiles.js';
 import { CARD_COLUMNS } from '../profiles/publicProfiles.js';
 import { buildRelationColumns } from '../profiles/relations.js';
-import { buildFilterConditions } from './filterConditions.js';
+import { buildFilterConditions, buildTraitCondition, getTraitGroups } from './filterConditions.js';
 
 export const getSortKey = row => [row.chordLength, row.recencyRank];
+
+const buildBoxCondition = (origin, radiusKm) =>
+  sql`member.unit_vector <@ cube_enlarge(${origin}, ${radiusKm / EARTH_RADIUS_KM}, 3)`;
+
+/**
+ * False, before the scan starts, when nobody has the traits, which would make it read a whole index.
+ * Counting is slow for a common combination, so one nearby match settles it first.
+ */
+const buildAnyMatchCondition = (viewer, origin, hasTraits) => sql`(
+  (select true from profiles member
+    where member.status = 'active' and member.gender <> ${viewer.gender} and ${hasTraits}
+      and ${buildBoxCondition(origin, LIMITS.distanceMaxKm)}
+    order by member.unit_vector <-> ${origin} limit (select 1)) is true
+  or (select count(*) > 0 from profiles member where member.status = 'active' and ${hasTraits}))`;
 
 /** Selects the nearest `rowCount` matches in the bounding box of `radiusKm` that follow `afterKey`. */
 export function selectNearestMembers(viewer, { filters, radiusKm, afterKey, rowCount }, now) {
@@ -14,8 +28,9 @@ export function selectNearestMembers(viewer, { filters, radiusKm, afterKey, rowC
 
   const conditions = [buildListedCondition(viewer), ...buildFilterConditions(filters, now)];
   if (Number.isFinite(radiusKm)) {
-    const boundingBox = sql`cube_enlarge(${origin}, ${radiusKm / EARTH_RADIUS_KM}, 3)`;
-    conditions.push(sql`member.unit_vector <@ ${boundingBox}`);
+    conditions.push(buildBoxCondition(origin, radiusKm));
+  } else if (!afterKey && getTraitGroups(filters).length > 1) {
+    conditions.push(buildAnyMatchCondition(viewer, origin, buildTraitCondition(filters)));
   }
   if (afterKey) conditions.push(sql`(${chordLength}, member.recency_rank) > (${join(afterKey)})`);
 
