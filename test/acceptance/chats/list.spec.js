@@ -1,12 +1,16 @@
+import { SECOND_MS } from '@rifqa/rules';
 import {
   fillField,
   getAlert,
   getButton,
   getMessage,
+  getVisibleText,
   openTab,
+  pressButton,
 } from '../../support/browser/actions.js';
 import { resolveInterest } from '../../support/memberActions.js';
 import { createMan, sendInterest, startChat } from '../../support/members.js';
+import { submitSignIn } from '../accounts/accountActions.js';
 import { expect, test } from './support.js';
 
 test.beforeEach(async ({ server, couple }) => {
@@ -38,6 +42,20 @@ test('search narrows the list', async ({ couple, openPhone }) => {
 
   await expect(getButton(page, /^Yusuf/)).toBeHidden();
   await expect(getButton(page, /^Idris/)).toBeVisible();
+});
+
+test('a list that does not load offers Retry', async ({ couple, openPhone }) => {
+  const page = await openPhone();
+  await page.clock.install();
+  await page.route('**/chats', () => {});
+  await pressButton(page, 'Sign in');
+  await submitSignIn(page, couple.woman.email);
+  await openTab(page, 'Chats');
+
+  await page.clock.fastForward(10 * SECOND_MS);
+
+  await expect(getVisibleText(page, 'This is taking longer than usual.')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
 });
 
 test('a message in another chat shows a banner that opens it', async ({ couple, openThread }) => {

@@ -10,6 +10,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  setOffline,
 } from '../../support/browser/actions.js';
 import { expect, test } from '../../support/browser/fixtures.js';
 import { isPremium } from '../../support/memberActions.js';
@@ -125,6 +126,17 @@ test('an interrupted purchase is sent again at the next start', async ({ server,
 
   await openTab(page, 'Profile');
   await expect(getButton(page, /^Rifqa Premium Active until/)).toBeVisible();
+});
+
+test('an interrupted purchase is sent again on reconnection', async ({ server, openPhone }) => {
+  const man = await createMan(server);
+  const page = await openPhone(man);
+  await interruptPurchase(page);
+
+  await setOffline(page, true);
+  await setOffline(page, false);
+
+  await expect.poll(() => isPremium(man)).toBe(true);
 });
 
 test('a lapse keeps the paid filters but stops applying them', async ({ server, openPhone }) => {

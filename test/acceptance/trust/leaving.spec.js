@@ -53,6 +53,16 @@ test('deleting an account needs its password', async ({ server, openPhone }) => 
   await expect(getAlert(page, 'That password is not right.')).toBeVisible();
 });
 
+test('a deletion whose response is lost still ends on Welcome', async ({ server, openPhone }) => {
+  const page = await openPhone(await createMan(server));
+  await page.route('**/account', route => route.fetch().then(() => route.abort()));
+
+  await submitDeletion(page, PASSWORD);
+
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  await expect(getVisibleText(page, 'You were signed out.')).toHaveCount(0);
+});
+
 test('a deleted account shows as "Member left" in an open chat', async ({ server, openPhone }) => {
   const { man, woman } = await createCouple(server);
   const womanPage = await openPhone(woman);

@@ -86,6 +86,16 @@ test('chats are grouped by ward, and a second ward appears live', async ({
   await expect(getGroup('Maryam').getByRole('button')).toHaveText([/Yusuf/]);
 });
 
+test('the wali is told when a parent writes for his ward', async ({ server, openPhone }) => {
+  const daughter = await createWoman(server, { createdFor: 'daughter' });
+  await startChat(await createMan(server), daughter);
+  const page = await openPhone(await addWali(server, daughter));
+
+  await pressButton(page, /^Yusuf/);
+
+  await expect(getVisibleText(page, /A parent is writing on behalf of .?Maryam/)).toBeVisible();
+});
+
 test('revocation in mid-chat closes the thread and erases it from his phone', async ({
   couple,
   wali,

@@ -20,6 +20,12 @@ function setUpPurchases(receipts) {
 test('a purchase whose receipt cannot be sent is pending', () =>
   expectRefusal(setUpPurchases([{ refusalCode: 'offline' }]).buyPlan(), 'purchase_pending'));
 
+test('a purchase that the server cannot check with the store is pending', () =>
+  expectRefusal(
+    setUpPurchases([{ refusalCode: 'store_unavailable' }]).buyPlan(),
+    'purchase_pending',
+  ));
+
 test('a purchase whose receipt is refused fails with that refusal', () =>
   expectRefusal(setUpPurchases([{ refusalCode: 'receipt_in_use' }]).buyPlan(), 'receipt_in_use'));
 
