@@ -1,5 +1,6 @@
 import { renderPortrait } from '../../../dev/seed/portraits.js';
 import { choosePhotos } from '../../support/browser/actions.js';
+import { expect } from '../../support/browser/fixtures.js';
 import { createAccount, PASSWORD } from '../../support/members.js';
 
 export async function captureSignUpScreens({ openApp }) {
@@ -57,8 +58,11 @@ export async function captureWizardScreens({ server, t, openApp }) {
   const app = await openApp(await createAccount(server));
   const { page } = app;
   async function finishStep(name) {
-    await app.captureScreen(name, page.getByRole('heading'));
+    const heading = page.getByRole('heading').first();
+    await app.captureScreen(name, heading);
+    const title = await heading.textContent();
     await app.pressExactButton('common.continue');
+    await expect(heading).not.toHaveText(title);
   }
 
   await app.chooseOption('choices.createdFor.sibling');
