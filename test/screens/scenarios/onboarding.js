@@ -1,5 +1,5 @@
 import { renderPortrait } from '../../../dev/seed/portraits.js';
-import { choosePhotos } from '../../support/browser/actions.js';
+import { choosePhotos, getSheet } from '../../support/browser/actions.js';
 import { expect } from '../../support/browser/fixtures.js';
 import { createAccount, PASSWORD } from '../../support/members.js';
 
@@ -52,6 +52,7 @@ async function answerBasics(app) {
   await page.getByRole('checkbox').nth(2).click();
   await app.captureScreen('spoken-languages');
   await app.pressExactButton('common.done');
+  await expect(getSheet(page)).toBeHidden();
 }
 
 export async function captureWizardScreens({ server, t, openApp }) {
