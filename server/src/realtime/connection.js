@@ -70,6 +70,7 @@ export function serveConnection(socket, { services, socketHub, handlers }) {
     if (socket.readyState !== socket.OPEN) return;
     if (!frame) return socket.close(SOCKET_CLOSE_CODES.malformedFrame, 'invalid');
     closeTimer.refresh();
+    socketHub.recordFrame(account.id);
 
     try {
       if (isOverLimit) throw new Refusal('rate_limited');

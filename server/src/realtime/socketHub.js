@@ -9,6 +9,7 @@ import { sendFrame } from './frames.js';
 export async function startSocketHub(services) {
   const connectionsByAccountId = new Map();
   const pendingChecks = new Set();
+  let lastFrameAtByAccountId = new Map();
 
   const getConnections = (accountIds = [...connectionsByAccountId.keys()]) =>
     accountIds.flatMap(accountId => connectionsByAccountId.get(accountId) ?? []);
@@ -36,7 +37,9 @@ export async function startSocketHub(services) {
     for (const { socket, sessionId } of connections) {
       if (!validIds.has(sessionId)) socket.close(SOCKET_CLOSE_CODES.unauthorized);
     }
-    await recordPresence(services, [...connectionsByAccountId.keys()]);
+    const lastFrames = lastFrameAtByAccountId;
+    lastFrameAtByAccountId = new Map();
+    await recordPresence(services, [...lastFrames.keys()], [...lastFrames.values()]);
   }
 
   const listener = await listenForEvents(services, {
@@ -51,6 +54,9 @@ export async function startSocketHub(services) {
 
   return {
     countConnections: accountId => getConnections([accountId]).length,
+
+    /** Presence follows frames, because a suspended app's socket stays open until it times out. */
+    recordFrame: accountId => lastFrameAtByAccountId.set(accountId, services.clock.now()),
 
     /** Also refuses a session revoked during the query, when its socket is not yet registered. */
     async checkToken(token) {

@@ -40,13 +40,13 @@ function findAwayAccounts({ db, clock }) {
         connected_at <= ${getTimeAgo(AWAY_AFTER_MS)}
         and notice_sent_at <= ${getTimeAgo(NOTICE_INTERVAL_MS)}
         and occurred_at > notice_sent_at
-        -- A socket outlives the foreground, so only a read mark shows that a message was seen.
+        -- Only a read mark shows that a message was seen.
         and (kind = 'message' or occurred_at > connected_at)))
     group by accounts.id
     having min(occurred_at) <= ${getTimeAgo(AWAY_AFTER_MS)}`);
 }
 
-/** Emails counts, and never content, to the accounts that have unseen events and no open socket. */
+/** Emails counts, and never content, to the accounts that have unseen events and no running app. */
 export const sendAwayNotices = withTransaction(async services => {
   const accounts = await findAwayAccounts(services);
   for (const { messageCount, interestCount, acceptanceCount, ...account } of accounts) {
