@@ -17,7 +17,9 @@ export function useInterestRequests(member) {
   // The server announces each change too, but the socket may be down.
   const refreshBadge = () => session.refreshAccount().catch(ignoreError);
 
-  function handleRefusal(error) {
+  function handleRefusal(error, targetState) {
+    // An earlier attempt succeeded, and its response was lost.
+    if (targetState && error.details.state === targetState) return error.details;
     if (STALE_INTEREST_CODES.includes(error.code)) {
       refreshBadge();
       refreshQueries();
@@ -25,10 +27,10 @@ export function useInterestRequests(member) {
     throw error;
   }
 
-  async function postChange(path, { body, interestStatus = null } = {}) {
+  async function postChange(path, { body, targetState, interestStatus = null }) {
     const { chatId } = await api
       .post(`${profile.path}/interests${path}`, body)
-      .catch(handleRefusal);
+      .catch(error => handleRefusal(error, targetState));
     refreshBadge();
     refreshInterests(queryClient, {
       profileId: profile.id,
@@ -41,7 +43,7 @@ export function useInterestRequests(member) {
 
   // The card changes at once, so that its buttons cannot be pressed again while the list reloads.
   const createResolver = (action, state) => async interestId => {
-    const { chatId } = await postChange(`/${interestId}/${action}`);
+    const { chatId } = await postChange(`/${interestId}/${action}`, { targetState: state });
     replaceListItems(queryClient, `${profile.path}/interests`, {
       isMatch: interest => interest.id === interestId,
       getReplacements: interest => [{ ...interest, state, chatId }],

@@ -83,6 +83,21 @@ test('declining closes the interest and clears the badge', async ({ server, open
   await expect(getTabBadge(page)).toBeHidden();
 });
 
+test('retrying an Accept whose response was lost opens the chat', async ({ server, openPhone }) => {
+  const [man, woman] = await createPair(server);
+  await sendInterest(man, woman, MESSAGE);
+  const page = await openPhone(woman);
+  await openTab(page, 'Interests');
+  // The server gets the request twice, and the app only the second response.
+  await page.route('**/accept', route => route.fetch().then(() => route.continue()));
+
+  await pressButton(page, 'Accept');
+  await expect(getHeading(page, 'Interest accepted')).toBeVisible();
+  await pressButton(page, 'Open chat');
+
+  await expect(getMessage(page, MESSAGE)).toBeVisible();
+});
+
 test('accepting an interest that has just expired shows it as expired', async ({
   server,
   openPhone,

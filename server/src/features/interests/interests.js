@@ -7,6 +7,7 @@ import { publishEvent } from '../../realtime/eventChannel.js';
 import { openChat } from '../chats/lifecycle.js';
 import { getAllowance } from './allowance.js';
 import {
+  CHAT_ID_COLUMN,
   closeInterests,
   expireInterests,
   INTEREST_WITH_OWNERS,
@@ -82,9 +83,11 @@ export const sendInterest = withTransaction(async (services, profile, { toProfil
 
 async function requireInterest({ db }, interestId, condition) {
   const interest = await db.queryRow(sql`
-    select from_profile_id, state from interests where id = ${interestId} and ${condition}`);
+    select from_profile_id, state, ${CHAT_ID_COLUMN}
+    from interests where id = ${interestId} and ${condition}`);
   if (!interest) throw new Refusal('not_found');
-  if (interest.state !== 'pending') throw new Refusal('interest_closed');
+  const { state, chatId } = interest;
+  if (state !== 'pending') throw new Refusal('interest_closed', { state, chatId });
   return interest;
 }
 

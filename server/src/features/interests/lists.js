@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { buildVisibleCondition } from '../../access/profiles.js';
 import { queryPage } from '../../database/pagination.js';
 import { CARD_COLUMNS, presentCard } from '../profiles/publicProfiles.js';
+import { CHAT_ID_COLUMN } from './states.js';
 
 const COLUMNS_BY_DIRECTION = {
   received: { ownColumn: sql`to_profile_id`, memberColumn: sql`from_profile_id` },
@@ -17,9 +18,7 @@ export function listInterests(services, viewer, { direction, cursor }) {
     cursor,
     query: sql`
       select interests.id as list_key, interests.created_at as listed_at, message, state,
-        expires_at, ${CARD_COLUMNS},
-        (select id from chats where (woman_profile_id, man_profile_id)
-          in ((from_profile_id, to_profile_id), (to_profile_id, from_profile_id))) as chat_id
+        expires_at, ${CARD_COLUMNS}, ${CHAT_ID_COLUMN}
       from interests join profiles member on member.id = ${memberColumn}
       where ${ownColumn} = ${viewer.id} and ${buildVisibleCondition(viewer)}`,
     presentRow: row => ({

@@ -2,6 +2,10 @@ import { addDays, LIMITS } from '@rifqa/rules';
 import sql from 'sql-template-tag';
 import { publishEvents } from '../../realtime/eventChannel.js';
 
+export const CHAT_ID_COLUMN = sql`
+  (select id from chats where (woman_profile_id, man_profile_id)
+    in ((from_profile_id, to_profile_id), (to_profile_id, from_profile_id))) as chat_id`;
+
 /** Reads compare `expires_at` themselves, so nothing depends on when this runs. */
 export const expireInterests = ({ db, clock }, condition = sql`true`) =>
   db.execute(sql`
