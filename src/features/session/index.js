@@ -1,4 +1,5 @@
 export { LanguageSheet, useLanguageOptions } from './components/LanguageSheet';
+export { CancelInvitationButton, ResendInvitationButton } from './components/InvitationButtons';
 export { InvitationFields } from './components/InvitationFields';
 export { LegalLinks } from './components/LegalLinks';
 export { createLanguagePreference } from './store/languagePreference';

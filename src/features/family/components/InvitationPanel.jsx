@@ -1,7 +1,12 @@
 import { invitationSchema } from '@rifqa/rules';
-import { Button, Column, Notice, QueryView, showBanner, SubmitButton } from '../../../components';
-import { useAction, useApiQuery, useLocale, useSchemaForm, useServices } from '../../../hooks';
-import { InvitationFields, useActiveProfile } from '../../session';
+import { Column, Notice, QueryView, showBanner, SubmitButton } from '../../../components';
+import { useApiQuery, useLocale, useSchemaForm, useServices } from '../../../hooks';
+import {
+  CancelInvitationButton,
+  InvitationFields,
+  ResendInvitationButton,
+  useActiveProfile,
+} from '../../session';
 
 /** Sends, resends and cancels the emailed invitation of one `kind` to the profile's subject. */
 export function InvitationPanel({ kind, renderAccepted }) {
@@ -22,11 +27,11 @@ export function InvitationPanel({ kind, renderAccepted }) {
     defaultValues: { email: '', language },
     onSubmit: sendInvitation,
   });
-  const resend = useAction(sendInvitation);
-  const cancel = useAction(async () => {
+
+  async function cancelInvitation() {
     await api.delete(path);
     await query.refetch();
-  });
+  }
 
   const renderForm = () => (
     <Column $gap={20}>
@@ -49,21 +54,10 @@ export function InvitationPanel({ kind, renderAccepted }) {
             icon="time-outline"
             message={t('invitation.waiting', { email: invitation.email })}
           />
-          <Button
-            variant="soft"
-            label={t('invitation.resend')}
-            isLoading={resend.isPending}
-            onPress={() => resend.run(invitation)}
-          />
+          <ResendInvitationButton onResend={() => sendInvitation(invitation)} />
         </>
       )}
-      <Button
-        isCompact
-        variant="plain"
-        label={t('invitation.cancel')}
-        isLoading={cancel.isPending}
-        onPress={cancel.run}
-      />
+      <CancelInvitationButton onCancel={cancelInvitation} />
     </Column>
   );
 

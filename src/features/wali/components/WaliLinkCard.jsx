@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { Button, Card, ConfirmSheet, ListRow, Tag } from '../../../components';
-import { useAction, useLocale } from '../../../hooks';
+import { useLocale } from '../../../hooks';
+import { CancelInvitationButton, ResendInvitationButton } from '../../session';
 
 const TONES_BY_STATUS = { active: 'verified', invited: 'paid' };
 
 export function WaliLinkCard({ link, onInvite, onEnd }) {
   const { t } = useLocale();
   const [isRevoking, setIsRevoking] = useState(false);
-  const resend = useAction(() => onInvite(link));
-  const cancel = useAction(() => onEnd(link));
   const status = link.isExpired ? 'expired' : (link.endReason ?? link.state);
 
   return (
@@ -29,23 +28,9 @@ export function WaliLinkCard({ link, onInvite, onEnd }) {
           onPress={() => setIsRevoking(true)}
         />
       ) : (
-        <Button
-          isCompact
-          variant="soft"
-          label={t('invitation.resend')}
-          isLoading={resend.isPending}
-          onPress={resend.run}
-        />
+        <ResendInvitationButton isCompact onResend={() => onInvite(link)} />
       )}
-      {link.state === 'invited' && (
-        <Button
-          isCompact
-          variant="plain"
-          label={t('invitation.cancel')}
-          isLoading={cancel.isPending}
-          onPress={cancel.run}
-        />
-      )}
+      {link.state === 'invited' && <CancelInvitationButton onCancel={() => onEnd(link)} />}
       {isRevoking && (
         <ConfirmSheet
           isDanger
